@@ -1,0 +1,17 @@
+export const LIMITS = {
+  bodyBytes: 64 * 1024,
+  signInCallsPerMinute: 600,
+  displayName: 30,
+  nickname: 20,
+  title: 200,
+  series: 200,
+  authorName: 100,
+  authorsPerBook: 10,
+  volume: 9999,
+  childrenPerFamily: 20,
+  booksPerFamily: 5000,
+  devicesPerFamily: 100,
+  openLoansPerChild: 5,
+  finishedLoansListed: 200,
+  loanDays: { min: 7, max: 42, usual: 21 },
+};
