@@ -1,0 +1,65 @@
+import helmet from '@fastify/helmet';
+import Fastify from 'fastify';
+import { LIMITS } from '../rules/limits.js';
+import { SECOND } from '../rules/time.js';
+import { registerBurstLimit } from './http/burstLimit.js';
+import { answerWithJson } from './http/errors.js';
+import { portal } from './portal/index.js';
+import { Refusal } from './refusal.js';
+import { apiRoutes } from './routes/index.js';
+import { webAppRoutes } from './routes/webApp.js';
+
+const CONTENT_POLICY = {
+  useDefaults: false,
+  directives: {
+    defaultSrc: ["'self'"],
+    // The barcode decoder is WebAssembly, and React Native for the web writes style tags.
+    scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
+    styleSrc: ["'self'", "'unsafe-inline'"],
+    imgSrc: ["'self'", 'data:'],
+    baseUri: ["'none'"],
+    objectSrc: ["'none'"],
+    formAction: ["'self'"],
+    frameAncestors: ["'none'"],
+  },
+};
+
+/** Builds the HTTP side on an open context. It neither listens nor starts timers. */
+export async function buildApp(ctx) {
+  const onError = answerWithJson(ctx.log);
+  const app = Fastify({
+    bodyLimit: LIMITS.bodyBytes,
+    requestTimeout: 30 * SECOND,
+    trustProxy: ctx.config.trustedProxies ?? false,
+    frameworkErrors: onError,
+  });
+
+  app.setErrorHandler(onError);
+  app.setNotFoundHandler(() => {
+    throw new Refusal('notFound', {
+      sentence: 'There is nothing at that address for that method.',
+    });
+  });
+
+  app.addHook('onRequest', async (_request, reply) => {
+    reply.header('cache-control', 'no-store');
+  });
+  // The route's pattern is logged, never its address, which can hold searches and ids.
+  app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
+    ctx.log.debug({
+      method,
+      route: routeOptions.url,
+      status: statusCode,
+      ms: Math.round(elapsedTime),
+    });
+  });
+
+  await app.register(helmet, { contentSecurityPolicy: CONTENT_POLICY });
+  await registerBurstLimit(app);
+
+  app.get('/', (_request, reply) => reply.redirect('/portal'));
+  app.register(apiRoutes, { ctx });
+  app.register(portal, { ctx, prefix: '/portal' });
+  app.register(webAppRoutes, { prefix: '/app' });
+  return app;
+}

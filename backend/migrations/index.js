@@ -1,0 +1,8 @@
+import * as signIn from './001-sign-in.js';
+import * as lending from './002-lending.js';
+
+/** A released migration is never edited, and imports no rule that could change under it. */
+export const MIGRATIONS = {
+  '001-sign-in': signIn,
+  '002-lending': lending,
+};

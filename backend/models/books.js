@@ -1,0 +1,56 @@
+import { HOLDING_STATES } from '../../rules/loans.js';
+import { foldText } from '../../rules/text.js';
+import { countRows, lockRow } from './rows.js';
+
+function toRow({ authors, series, ...book }) {
+  if (authors !== undefined) book.authors = JSON.stringify(authors);
+  if (series === undefined) return book;
+  return { ...book, series, seriesFolded: series && foldText(series) };
+}
+
+const fromRow = (row) =>
+  row && {
+    ...row,
+    authors: JSON.parse(row.authors),
+    createdAt: new Date(row.createdAt),
+    reserved: row.status === 'available' && Boolean(row.held),
+  };
+
+const booksWithHolds = (db) =>
+  db
+    .selectFrom('books')
+    .selectAll()
+    .select(({ exists, selectFrom }) =>
+      exists(
+        selectFrom('loans')
+          .select('loans.bookId')
+          .whereRef('loans.bookId', '=', 'books.id')
+          .where('loans.state', 'in', HOLDING_STATES),
+      ).as('held'),
+    );
+
+export const insertBook = (db, book) => db.insertInto('books').values(toRow(book)).execute();
+
+export const updateBook = (db, id, changes) =>
+  db.updateTable('books').set(toRow(changes)).where('id', '=', id).execute();
+
+export const findBook = async (db, id) =>
+  fromRow(await booksWithHolds(db).where('id', '=', id).executeTakeFirst());
+
+/** Every change to a book or to one of its loans starts here, so they happen one at a time. */
+export async function lockBook(db, id) {
+  // Read afresh: an update that had to wait sees other tables as they were before the wait.
+  return (await lockRow(db, 'books', { id })) && findBook(db, id);
+}
+
+export async function booksOf(db, familyId) {
+  const rows = await booksWithHolds(db)
+    .where('familyId', '=', familyId)
+    .orderBy('createdAt', 'desc')
+    .orderBy('id')
+    .execute();
+  return rows.map(fromRow);
+}
+
+export const countBooks = (db, familyId) =>
+  countRows(db.selectFrom('books').where('familyId', '=', familyId));

@@ -1,0 +1,19 @@
+/**
+ * Reads a row and keeps other transactions from changing it until this one ends. An update does
+ * that on both engines, where SELECT ... FOR UPDATE exists on only one.
+ */
+export const lockRow = (db, table, match) =>
+  db
+    .updateTable(table)
+    .set((row) => ({ createdAt: row.ref('createdAt') }))
+    .where((row) => row.and(match))
+    .returningAll()
+    .executeTakeFirst();
+
+export async function countRows(query) {
+  const { total } = await query.select((rows) => rows.fn.countAll().as('total')).executeTakeFirst();
+  return total;
+}
+
+export const deleteExpired = (db, table, now) =>
+  db.deleteFrom(table).where('expiresAt', '<=', now).execute();

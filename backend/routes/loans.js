@@ -1,0 +1,27 @@
+import { loanInput, moveInput } from '../../rules/inputs.js';
+import * as replies from '../http/replies.js';
+import { idInPath } from '../http/validation.js';
+import { draftLoan, moveLoan } from '../services/loans.js';
+import { loanDetail, loanList } from '../services/loanViews.js';
+
+export async function loanRoutes(app) {
+  app.get('/loans', { schema: { response: { 200: replies.loanList } } }, loanList);
+
+  app.post(
+    '/loans',
+    { schema: { body: loanInput, response: { 201: replies.loanDetail } } },
+    (ctx, { body }) => draftLoan(ctx, body),
+  );
+
+  app.get(
+    '/loans/:id',
+    { schema: { params: idInPath, response: { 200: replies.loanDetail } } },
+    (ctx, { params }) => loanDetail(ctx, params.id),
+  );
+
+  app.post(
+    '/loans/:id/transition',
+    { schema: { params: idInPath, body: moveInput, response: { 200: replies.loanDetail } } },
+    (ctx, { params, body }) => moveLoan(ctx, params.id, body),
+  );
+}

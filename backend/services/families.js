@@ -1,0 +1,13 @@
+import { childrenOf } from '../models/children.js';
+import { findFamily } from '../models/families.js';
+import { withDates } from './dates.js';
+
+export async function familySummary({ db }, familyId) {
+  const family = await findFamily(db, familyId);
+  return { ...withDates(family), homeSet: family.publicLat !== null };
+}
+
+export const ownFamily = async (ctx) => ({
+  ...(await familySummary(ctx, ctx.familyId)),
+  children: await childrenOf(ctx.db, ctx.familyId),
+});

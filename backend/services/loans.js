@@ -1,0 +1,89 @@
+import { randomUUID } from 'node:crypto';
+import { LIMITS } from '../../rules/limits.js';
+import { judgeMove } from '../../rules/loans.js';
+import { DAY } from '../../rules/time.js';
+import { lockBook, updateBook } from '../models/books.js';
+import { lockChild } from '../models/children.js';
+import { appendEvent, insertLoan, openLoansWhere, updateLoan } from '../models/loans.js';
+import { found, Refusal } from '../refusal.js';
+import { inTransaction } from '../transaction.js';
+import { distanceTo } from './homes.js';
+import { loanDetail, ownLoan } from './loanViews.js';
+
+/** A loan keeps its own copy, so that it can be read after the book is edited or deleted. */
+const copyOf = ({ title, isbn, category, coverUrl }) => ({ title, isbn, category, coverUrl });
+
+/** Checked when the child asks, and again when the parent approves. */
+async function refuseUnlessBorrowable(ctx, book, childId, draftId) {
+  if (book.familyId === ctx.familyId) throw new Refusal('ownBook');
+  found(book.status !== 'hidden');
+  found(await lockChild(ctx.db, ctx.familyId, childId));
+  if ((await distanceTo(ctx, book.familyId)) === null) throw new Refusal('outOfRange');
+
+  const open = await openLoansWhere(ctx.db, { borrowerChildId: childId });
+  const others = open.filter((loan) => loan.id !== draftId);
+  if (others.some((loan) => loan.bookId === book.id)) throw new Refusal('alreadyAsked');
+  if (book.held) throw new Refusal('bookTaken');
+  if (others.length >= LIMITS.openLoansPerChild) throw new Refusal('tooManyLoans');
+}
+
+export const draftLoan = (outer, { bookId, borrowerChildId }) =>
+  inTransaction(outer, async (ctx) => {
+    const book = found(await lockBook(ctx.db, bookId));
+    await refuseUnlessBorrowable(ctx, book, borrowerChildId);
+
+    const id = randomUUID();
+    const now = ctx.clock();
+    await insertLoan(ctx.db, {
+      ...copyOf(book),
+      id,
+      bookId,
+      borrowerChildId,
+      lenderFamilyId: book.familyId,
+      borrowerFamilyId: ctx.familyId,
+      state: 'draft',
+      createdAt: now,
+      updatedAt: now,
+    });
+    await appendEvent(ctx.db, id, { state: 'draft', by: 'borrower', createdAt: now });
+    return loanDetail(ctx, id);
+  });
+
+/** What arriving in a state involves. Each gives the further columns to set on the loan. */
+const ON_ARRIVAL = {
+  async requested(ctx, { loan, book, now }) {
+    await refuseUnlessBorrowable(ctx, book, loan.borrowerChildId, loan.id);
+    return { ...copyOf(book), requestedAt: now };
+  },
+  async handedOver({ db }, { loan, now }) {
+    await updateBook(db, loan.bookId, { status: 'onLoan' });
+    return { handoverScanAt: now, dueAt: now + loan.loanDays * DAY };
+  },
+  async returned({ db }, { loan, now }) {
+    await updateBook(db, loan.bookId, { status: 'available' });
+    return { returnScanAt: now };
+  },
+};
+
+export const moveLoan = (outer, id, move) =>
+  inTransaction(outer, async (ctx) => {
+    const { bookId } = await ownLoan(ctx, id);
+    const book = bookId && (await lockBook(ctx.db, bookId));
+    // Read again now that the book is locked, since the other family may have got there first.
+    const loan = await ownLoan(ctx, id);
+    const now = ctx.clock();
+
+    const { refusal, proof, waits } = judgeMove(loan, loan.role, move, now);
+    if (refusal) throw new Refusal(refusal);
+
+    const changes = waits
+      ? { tappedBy: loan.role }
+      : {
+          state: move.to,
+          tappedBy: null,
+          ...(await ON_ARRIVAL[move.to]?.(ctx, { loan, book, now })),
+        };
+    await updateLoan(ctx.db, id, { ...changes, updatedAt: now });
+    await appendEvent(ctx.db, id, { state: move.to, by: loan.role, proof, waits, createdAt: now });
+    return loanDetail(ctx, id);
+  });

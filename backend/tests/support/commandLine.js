@@ -1,0 +1,47 @@
+import { spawn } from 'node:child_process';
+import { once } from 'node:events';
+import path from 'node:path';
+
+const CLI = path.join(import.meta.dirname, '../../cli.js');
+
+function launch(args, env) {
+  const child = spawn(process.execPath, [CLI, ...args], { env: { PORT: '0', ...env } });
+  const run = { child, stdout: '', stderr: '' };
+  for (const stream of ['stdout', 'stderr'])
+    child[stream].on('data', (text) => (run[stream] += text));
+  run.finished = once(child, 'close').then(([exitCode]) => ({ ...run, exitCode }));
+  return run;
+}
+
+export function runCommand(args, env) {
+  const { child, finished } = launch(args, env);
+  const giveUp = setTimeout(() => child.kill('SIGKILL'), 30_000);
+  return finished.finally(() => clearTimeout(giveUp));
+}
+
+/** Starts `serve` or `demo` as its own process, and waits until it says where to go. */
+export async function startServer(args, env) {
+  const run = launch(args, env);
+  run.printed = async (pattern) => {
+    while (!pattern.test(run.stdout)) {
+      const { exitCode } = await Promise.race([once(run.child.stdout, 'data'), run.finished]);
+      if (exitCode !== undefined) throw new Error(`The server stopped: ${run.stderr}`);
+    }
+    return pattern.exec(run.stdout);
+  };
+  [, run.url] = await run.printed(/Open the app: +(\S+)\/app\/\n/);
+
+  run.call = async (method, url, { body, token } = {}) => {
+    const headers = {
+      'content-type': 'application/json',
+      ...(token && { authorization: `Bearer ${token}` }),
+    };
+    const reply = await fetch(run.url + url, { method, headers, body: JSON.stringify(body) });
+    return { status: reply.status, body: reply.status === 204 ? '' : await reply.json() };
+  };
+  run.stop = (signal = 'SIGTERM') => {
+    run.child.kill(signal);
+    return run.finished;
+  };
+  return run;
+}
