@@ -1,4 +1,5 @@
 import { readIsbn } from './isbn.js';
+import { LIMITS } from './limits.js';
 
 export const LOAN_STATES = [
   'draft',
@@ -47,7 +48,15 @@ export function roleIn(loan, familyId) {
   return familyId === loan.lenderFamilyId && loan.requestedAt !== null ? 'lender' : null;
 }
 
-export const isRequestedBook = (isbn, barcode) => readIsbn(barcode).isbn === isbn;
+/** Why a child who has `theirLoans` cannot ask for this book now, as a refusal's code, or null. */
+export function refusalToBorrow(book, theirLoans) {
+  const open = theirLoans.filter((loan) => OPEN_STATES.includes(loan.state));
+  if (open.some((loan) => loan.bookId === book.id)) return 'alreadyAsked';
+  if (book.reserved || book.status !== 'available') return 'bookTaken';
+  return open.length >= LIMITS.openLoansPerChild ? 'tooManyLoans' : null;
+}
+
+const isRequestedBook = (isbn, barcode) => readIsbn(barcode).isbn === isbn;
 
 function judgeTap(loan, role, now) {
   const otherHasTapped = loan.tappedBy !== null && loan.tappedBy !== role;

@@ -1,6 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { LIMITS } from '../../rules/limits.js';
-import { judgeMove } from '../../rules/loans.js';
+import { judgeMove, refusalToBorrow } from '../../rules/loans.js';
 import { DAY } from '../../rules/time.js';
 import { lockBook, updateBook } from '../models/books.js';
 import { lockChild } from '../models/children.js';
@@ -22,9 +21,8 @@ async function refuseUnlessBorrowable(ctx, book, childId, draftId) {
 
   const open = await openLoansWhere(ctx.db, { borrowerChildId: childId });
   const others = open.filter((loan) => loan.id !== draftId);
-  if (others.some((loan) => loan.bookId === book.id)) throw new Refusal('alreadyAsked');
-  if (book.held) throw new Refusal('bookTaken');
-  if (others.length >= LIMITS.openLoansPerChild) throw new Refusal('tooManyLoans');
+  const refusal = refusalToBorrow(book, others);
+  if (refusal) throw new Refusal(refusal);
 }
 
 export const draftLoan = (outer, { bookId, borrowerChildId }) =>

@@ -1,0 +1,150 @@
+import axe from 'axe-core';
+import {
+  joinFamily,
+  loanIn,
+  NO_ISBN,
+  PARK,
+  twoNeighbours,
+} from '../backend/tests/support/families.js';
+import { STAND_IN_BOOKS } from '../backend/services/standInCatalogue.js';
+import { expect, test } from './support/fixtures.js';
+
+const SIZES = { dark: { width: 390, height: 844 }, light: { width: 320, height: 640 } };
+
+/** Saves a picture under test-results, and checks the screen for access faults and overflow. */
+async function inspect({ page }, name, scheme) {
+  await expect(page.getByRole('progressbar')).toHaveCount(0);
+  await page.evaluate(() =>
+    Promise.all([
+      document.fonts.ready,
+      ...document.getAnimations().map((motion) => motion.finished),
+    ]),
+  );
+  await page.screenshot({ path: `test-results/screens/${scheme}-${name}.png` });
+
+  await page.evaluate(axe.source);
+  const { violations } = await page.evaluate(() => window.axe.run());
+  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
+  expect
+    .soft(serious.map(({ id, nodes }) => `${name} ${id}: ${nodes[0].html.slice(0, 200)}`))
+    .toEqual([]);
+  expect
+    .soft(await page.evaluate(() => document.documentElement.scrollWidth), name)
+    .toBe(SIZES[scheme].width);
+}
+
+async function phoneIn(scheme, newPhone) {
+  const phone = await newPhone({ viewport: SIZES[scheme], colorScheme: scheme, at: PARK });
+  await phone.context.addInitScript(() => localStorage.setItem('appearance', 'auto'));
+  async function check(name, text) {
+    await phone.sees(text);
+    await inspect(phone, name, scheme);
+  }
+  return { ...phone, check };
+}
+
+const stocked = ({ isbn, title, authors, series, volume, category }) => ({
+  isbn,
+  title,
+  authors,
+  series,
+  volume,
+  category,
+});
+
+for (const scheme of Object.keys(SIZES)) {
+  test(`the portal and key entry pass axe and fit, ${scheme}`, async ({ world, newPhone }) => {
+    const phone = await phoneIn(scheme, newPhone);
+    const { page, check } = phone;
+    await page.goto(`${world.url}/portal`);
+    await check('portal-email', 'Get your family key');
+    await phone.field('Your e-mail address').fill('parent@example.org');
+    await phone.tap('Send me a code');
+    await phone.field('6-digit code').fill('123');
+    await phone.tap('Continue');
+    await check('portal-code', 'The code has 6 digits');
+    await phone.field('6-digit code').fill(world.mailbox.codeFor('parent@example.org'));
+    await phone.tap('Continue');
+    await check('portal-family', 'Name your family');
+    await phone.field('Family name that neighbours see').fill('The Bookworms');
+    await page.getByRole('checkbox').check();
+    await phone.tap('Make my family key');
+    await check('portal-key', 'only time');
+    const key = await page.locator('#family-key').textContent();
+    await world.enterKey(key);
+    for (const [path, text] of Object.entries({
+      '': 'Devices signed in',
+      'lost-key': 'Replace your key?',
+      privacy: 'What other families see',
+    })) {
+      await page.goto(`${world.url}/portal/${path}`);
+      await check(`portal-${path || 'account'}`, text);
+    }
+
+    await phone.openApp();
+    await check('key-entry', 'Family key');
+    for (let tries = 1; tries <= 5; tries += 1) {
+      await phone.enterKey(`AAAA-BBBB-CCC${tries}`);
+      await phone.sees('Key not recognised');
+      if (tries === 1) await check('key-wrong', 'Key not recognised');
+    }
+    await check('key-locked', 'Try again in');
+    await page.evaluate(() => localStorage.clear());
+    await phone.openApp();
+    await phone.enterKey(key);
+    await check('home-setup', 'exact address is never sent');
+    await phone.tap('Save home');
+    await check('map-empty', 'No neighbours sharing yet');
+    await phone.goTo('My Shelf');
+    await check('shelf-empty', 'Your shelf is empty');
+  });
+
+  test(`the lending screens pass axe and fit, ${scheme}`, async ({ world, newPhone }) => {
+    const { lender, borrower } = await twoNeighbours(world);
+    const books = STAND_IN_BOOKS.map(stocked);
+    const third = await joinFamily(world, { name: 'Comet Crew', north: 1100, east: 1500 });
+    for (const n of [4, 9, 15]) await lender.shelve(books[n]);
+    for (const n of [1, 17]) await borrower.shelve(books[n]);
+    await third.shelve(books[6]);
+    await loanIn('accepted', { lender, borrower }, books[2]);
+    await loanIn('draft', { lender, borrower }, NO_ISBN);
+    await loanIn('requested', { lender: borrower, borrower: third }, books[13]);
+    await loanIn('handedOver', { lender: borrower, borrower: lender }, books[7]);
+
+    const phone = await phoneIn(scheme, newPhone);
+    const { page, check } = phone;
+    const open = (name) => page.getByRole('button', { name }).click();
+    await phone.signIn(borrower);
+    await check('map', '2 families within 2 km');
+    await phone.tap('Show as a list');
+    await check('map-list', 'Comet Crew');
+    await open(/^Maple House/);
+    await check('book-list', 'Dog Man');
+    await open(/^Harry Potter/);
+    await check('book-detail', 'Request loan');
+    await phone.tap('Add a child');
+    await check('add-child', 'Save child');
+    await phone.openApp('shelf');
+    await check('shelf', 'Matilda');
+    await phone.goTo('Requests');
+    await check('incoming', 'would like to borrow');
+    await phone.tap('Decline');
+    await check('confirm', 'Decline this request?');
+    await phone.tap('Keep it');
+    await phone.goTo('Outgoing');
+    await check('outgoing', 'Waiting for a grown-up');
+    await open(/^The Gruffalo/);
+    await check('loan', 'Timeline');
+    await phone.tap('Scan at handover');
+    await phone.holdUp(books[0].isbn);
+    await check('handover', 'This is not the requested book');
+    await phone.openApp('scan');
+    await check('scan', 'Or type the ISBN');
+    await phone.holdUp(books[5].isbn);
+    await check('book-form', 'Whose book is it?');
+    await phone.openApp('family');
+    await check('family', 'Bear');
+    await phone.tap('Settings');
+    await check('settings', 'Appearance');
+  });
+}

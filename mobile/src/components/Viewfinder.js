@@ -1,0 +1,49 @@
+import { Linking, View } from 'react-native';
+import BarcodeCamera from '../device/BarcodeCamera';
+import { useCamera } from '../device/useCamera';
+import { say } from '../i18n';
+import { CENTRED, CORNER } from '../theme';
+import { themedStyles } from '../theme/usePalette';
+import Button from './Button';
+import Notice from './Notice';
+
+export default function Viewfinder({ kind, onRead }) {
+  const styles = useStyles();
+  const { state, retry, fail } = useCamera();
+
+  if (state !== 'starting' && state !== 'ready') {
+    return (
+      <>
+        <Notice tone="warning" icon="videocam-off" text={say(`camera.${state}`)} />
+        {state === 'blocked' && (
+          <Button
+            kind="quiet"
+            label={say('camera.openSettings')}
+            onPress={() => Linking.openSettings()}
+          />
+        )}
+        <Button kind="quiet" label={say('camera.retry')} onPress={retry} />
+      </>
+    );
+  }
+
+  return (
+    <View accessible role="img" aria-label={say('camera.name')} style={styles.window}>
+      {state === 'ready' && <BarcodeCamera kind={kind} onRead={onRead} onFail={fail} />}
+      <View style={[styles.aim, styles[kind]]} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  window: {
+    ...CENTRED,
+    height: 250,
+    borderRadius: CORNER.dialog,
+    overflow: 'hidden',
+    backgroundColor: palette.viewfinder,
+  },
+  aim: { borderRadius: CORNER.control, borderWidth: 3, borderColor: palette.accent },
+  book: { width: '78%', height: 140 },
+  qr: { width: 190, height: 190 },
+}));

@@ -1,0 +1,90 @@
+import Constants from 'expo-constants';
+import { useEffect, useRef } from 'react';
+import { Platform, StyleSheet, View } from 'react-native';
+import MapView, { Circle, Marker, Polygon } from 'react-native-maps';
+import { METRES_PER_DEGREE, metresPerDegreeEast } from '@books/rules/distance';
+import Words from '../components/Words';
+import { CENTRED, CORNER } from '../theme';
+import { themedStyles, usePalette } from '../theme/usePalette';
+
+/** On Android the map crashes without a key. */
+export const canDrawMap = () =>
+  Platform.OS !== 'android' || Boolean(Constants.expoConfig?.extra?.hasAndroidMapsKey);
+
+const toNative = ({ lat, lng }) => ({ latitude: lat, longitude: lng });
+const pointOf = ({ nativeEvent: { coordinate } }) => ({
+  lat: coordinate.latitude,
+  lng: coordinate.longitude,
+});
+
+const regionOf = ({ centre, metresAcross }) => ({
+  ...toNative(centre),
+  latitudeDelta: metresAcross / METRES_PER_DEGREE,
+  longitudeDelta: metresAcross / metresPerDegreeEast(centre.lat),
+});
+
+/**
+ * The map moves whenever `view` ({centre, metresAcross}) is a new object. `range` is a circle,
+ * `pins` are neighbours, and `block` is a home being placed, which `onPick` moves.
+ */
+export default function AreaMap({ name, view, range, pins = [], onPinPress, block, onPick }) {
+  const palette = usePalette();
+  const styles = useStyles();
+  const map = useRef(null);
+  const shade = { strokeColor: palette.accent, strokeWidth: 2, fillColor: palette.mapShade };
+  const pick = onPick && ((event) => onPick(pointOf(event)));
+
+  useEffect(() => {
+    map.current.animateToRegion(regionOf(view));
+  }, [view]);
+
+  return (
+    <MapView
+      ref={map}
+      aria-label={name}
+      style={StyleSheet.absoluteFill}
+      initialRegion={regionOf(view)}
+      userInterfaceStyle={palette.scheme}
+      toolbarEnabled={false}
+      onPress={pick}
+    >
+      {range && <Circle center={toNative(range.centre)} radius={range.metres} {...shade} />}
+      {pins.map((pin) => (
+        <Marker
+          key={pin.id}
+          coordinate={toNative(pin)}
+          anchor={{ x: 0.5, y: 0.5 }}
+          accessibilityLabel={pin.name}
+          onPress={() => onPinPress(pin.id)}
+        >
+          <View style={styles.pin}>
+            <Words kind="strong" colour="onAction" allowFontScaling={false}>
+              {pin.badge}
+            </Words>
+          </View>
+        </Marker>
+      ))}
+      {block && <Polygon coordinates={block.corners.map(toNative)} {...shade} />}
+      {block && (
+        <Marker
+          draggable
+          coordinate={toNative(block.centre)}
+          pinColor={palette.brand}
+          onDragEnd={pick}
+        />
+      )}
+    </MapView>
+  );
+}
+
+const useStyles = themedStyles((palette) => ({
+  pin: {
+    ...CENTRED,
+    width: 38,
+    height: 38,
+    borderRadius: CORNER.round,
+    borderWidth: 2,
+    borderColor: palette.onAction,
+    backgroundColor: palette.brand,
+  },
+}));

@@ -1,0 +1,101 @@
+import L from 'leaflet';
+import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { say } from '../i18n';
+import { TOUCH } from '../theme';
+import { usePalette } from '../theme/usePalette';
+import 'leaflet/dist/leaflet.css';
+import './AreaMap.css';
+
+export const canDrawMap = () => true;
+
+const PlainGrid = L.GridLayer.extend({ createTile: () => L.DomUtil.create('div', 'area-grid') });
+
+/** Text goes in as a text node, since Leaflet would read a string as HTML. */
+function markerAt(point, { badge, name, ...options }) {
+  const html = Object.assign(document.createElement('span'), { textContent: badge });
+  const icon = L.divIcon({ html, className: 'area-pin', iconSize: [TOUCH, TOUCH] });
+  return L.marker(point, { icon, title: name, ...options }).on('add', ({ target }) =>
+    target.getElement().setAttribute('aria-label', name),
+  );
+}
+
+function createMap(element) {
+  const map = L.map(element, {
+    attributionControl: false,
+    zoomSnap: 0,
+    maxZoom: 19,
+    worldCopyJump: true,
+  });
+  new PlainGrid({ tileSize: 64 }).addTo(map);
+  L.control.scale({ imperial: false }).addTo(map);
+  return map.setView([0, 0], 1);
+}
+
+function draw(map, layers) {
+  const group = L.layerGroup(layers).addTo(map);
+  return () => group.remove();
+}
+
+/** Leaflet does not wrap, so a pin across the antimeridian is moved beside the centre. */
+const beside = (centre, { lat, lng }) => ({
+  lat,
+  lng: lng + 360 * Math.round((centre.lng - lng) / 360),
+});
+
+/** The web twin of AreaMap.js, which describes the properties. */
+export default function AreaMap({ name, view, range, pins, onPinPress, block, onPick }) {
+  const palette = usePalette();
+  const element = useRef(null);
+  const [map, setMap] = useState(null);
+  const pick = useEffectEvent((point) => onPick?.(point.wrap()));
+  const pressPin = useEffectEvent((id) => onPinPress(id));
+
+  useEffect(() => {
+    const created = createMap(element.current).on('click', ({ latlng }) => pick(latlng));
+    // A screen that is covered has no size, and the map must keep its place through that.
+    const resizes = new ResizeObserver(([{ contentRect }]) => {
+      if (!contentRect.height) return;
+      created.invalidateSize();
+      setMap(created);
+    });
+    resizes.observe(element.current);
+    return () => {
+      resizes.disconnect();
+      created.remove();
+    };
+  }, []);
+
+  useEffect(() => {
+    map?.fitBounds(L.latLng(view.centre).toBounds(view.metresAcross), { animate: false });
+  }, [map, view]);
+
+  useEffect(() => {
+    if (!map || !range) return undefined;
+    const markers = pins.map((pin) =>
+      markerAt(beside(range.centre, pin), pin)
+        .on('click', () => pressPin(pin.id))
+        .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && pressPin(pin.id)),
+    );
+    return draw(map, [
+      L.circle(range.centre, { radius: range.metres, className: 'area-shade', interactive: false }),
+      L.circleMarker(range.centre, { radius: 6, className: 'area-centre', interactive: false }),
+      ...markers,
+    ]);
+  }, [map, range, pins]);
+
+  useEffect(() => {
+    if (!map || !block) return undefined;
+    const home = markerAt(block.centre, { badge: '⌂', name: say('home.pin'), draggable: true });
+    home.on('dragend', () => pick(home.getLatLng()));
+    return draw(map, [
+      L.polygon(block.corners, { className: 'area-shade', interactive: false }),
+      home,
+    ]);
+  }, [map, block]);
+
+  const colours = ['card', 'hairline', 'text', 'accent', 'brand', 'onAction', 'mapShade'];
+  const variables = Object.fromEntries(colours.map((colour) => [`--${colour}`, palette[colour]]));
+  return (
+    <div ref={element} className="area-map" role="group" aria-label={name} style={variables} />
+  );
+}

@@ -1,0 +1,2 @@
+/** Phones have a barcode decoder built in. */
+export const prepareDecoder = async () => {};

@@ -1,0 +1,34 @@
+import { createSlice } from '@reduxjs/toolkit';
+import { askLockSeconds, exchangeKey } from '../api/keyEntry';
+import { changeSignIn, replaceSignIn } from '../api/savedSignIn';
+import { sendSignedIn } from '../api/signedInCalls';
+
+/** Mirrors the saved sign-in without its tokens. Neither they nor the key pass through Redux. */
+export const session = createSlice({
+  name: 'session',
+  initialState: { isKnown: false, family: null, reason: null },
+  reducers: {
+    signInChanged: (_state, { payload }) => ({ isKnown: true, ...payload }),
+  },
+});
+
+export const enterKey = (key) => () => exchangeKey(key);
+
+export const checkKeyLock = () => askLockSeconds;
+
+/** Kept beside the tokens, so that the app opens on the right screen with no network. */
+export const rememberFamily =
+  ({ id, ...changes }) =>
+  () =>
+    changeSignIn((current, save) => {
+      if (current?.family.id !== id) return undefined;
+      return save({ ...current, family: { ...current.family, ...changes } });
+    });
+
+export const signOut = () => async () => {
+  const serverKnows = await sendSignedIn({ method: 'POST', url: '/auth/sign-out' }).then(
+    () => true,
+    (problem) => problem.code === 'signedOut',
+  );
+  await replaceSignIn(null, serverKnows ? null : 'leftOffline');
+};
