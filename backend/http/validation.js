@@ -1,3 +1,4 @@
+import { errorCodes } from 'fastify';
 import * as v from 'valibot';
 import { NOT_AN_OBJECT, record, uuid } from '../../rules/fields.js';
 import { Refusal } from '../refusal.js';
@@ -13,16 +14,19 @@ export function parseInput(schema, input) {
   throw new Refusal('invalidInput', { sentence: message, field: path?.[0].key.slice(0, 40) });
 }
 
+const JSON_TYPE = /^application\/json\s*(;|$)/i;
 const NOTHING = record({});
 
 /** Makes every route in `scope` take JSON by its valibot schemas, and nothing it has not named. */
 export function acceptOnlyDeclaredInput(scope) {
   const parseJson = scope.getDefaultJsonParser('error', 'error');
   scope.removeAllContentTypeParsers();
-  // Many clients name JSON on every call, with a body or without.
-  scope.addContentTypeParser('application/json', { parseAs: 'string' }, (request, body, done) =>
-    body ? parseJson(request, body, done) : done(null, undefined),
-  );
+  // Many clients name a type, and not always JSON, on a call that has no body.
+  scope.addContentTypeParser('*', { parseAs: 'string' }, (request, body, done) => {
+    if (!body) return done(null, undefined);
+    if (JSON_TYPE.test(request.headers['content-type'])) return parseJson(request, body, done);
+    return done(new errorCodes.FST_ERR_CTP_INVALID_MEDIA_TYPE());
+  });
 
   scope.setValidatorCompiler(({ schema }) => (input) => {
     try {

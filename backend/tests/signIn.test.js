@@ -127,7 +127,11 @@ test('a made-up refresh token cannot sign a device out', async (t) => {
 
 test('signing out ends both tokens at once', async (t) => {
   const { world, accessToken, refreshToken, renew, whoAmI } = await signedInPhone(t);
-  assert.equal((await world.call('POST', '/auth/sign-out', { token: accessToken })).status, 204);
+  const headers = { 'content-type': 'application/x-www-form-urlencoded' };
+  assert.equal(
+    (await world.call('POST', '/auth/sign-out', { token: accessToken, headers })).status,
+    204,
+  );
   await refused(whoAmI(accessToken), 401, 'signedOut');
   await refused(renew(refreshToken), 401, 'signedOut');
 });

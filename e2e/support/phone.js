@@ -75,7 +75,7 @@ export async function openPhone(browser, world, faults, { at, cameraRefused, ...
       return route.abort();
     },
   );
-  context.on('weberror', (crash) => faults.push(crash.error().stack));
+  context.on('weberror', (crash) => faults.push(`${crash.error()} ${crash.error().stack}`));
   context.on(
     'console',
     (line) => /Content.Security.Policy/i.test(line.text()) && faults.push(line.text()),

@@ -13,7 +13,8 @@ export class Problem extends Error {
 
 const client = create({ timeout: 15 * SECOND, validateStatus: null });
 
-export async function send({ token, ...request }) {
+/** `expects` names a field without which a reply is not ours. */
+export async function send({ token, expects, ...request }) {
   const headers = token ? { Authorization: `Bearer ${token}` } : {};
   const { status, data } = await client({ ...request, headers, baseURL: serverUrl() }).catch(
     () => ({}),
@@ -21,7 +22,7 @@ export async function send({ token, ...request }) {
 
   if (status === 204) return null;
   // A Wi-Fi sign-in page or a proxy can answer with any status. Only JSON of our shape counts.
-  if (status < 300 && typeof data === 'object') return data;
+  if (status < 300 && data && typeof data === 'object' && (!expects || data[expects])) return data;
   if (data?.code && data.error) throw new Problem({ ...data, status });
   throw new Problem({ code: 'unreachable', error: say('problem.unreachable') });
 }

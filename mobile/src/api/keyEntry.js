@@ -14,7 +14,12 @@ export async function exchangeKey(key) {
   const keepDeviceId = () => AsyncStorage.setItem(DEVICE_ID, deviceId);
 
   const data = { key, deviceId, platform: Platform.OS };
-  const signIn = await send({ method: 'POST', url: '/auth/key', data }).catch(async (problem) => {
+  const signIn = await send({
+    method: 'POST',
+    url: '/auth/key',
+    expects: 'refreshToken',
+    data,
+  }).catch(async (problem) => {
     if (problem.code !== 'unreachable') await keepDeviceId();
     throw problem;
   });

@@ -18,6 +18,7 @@ const renew = (expired) =>
     const tokens = await send({
       method: 'POST',
       url: '/auth/refresh',
+      expects: 'refreshToken',
       data: { refreshToken, attemptId },
     });
     const renewed = { ...tokens, family };

@@ -2,8 +2,15 @@ import { Pressable, StyleSheet } from 'react-native';
 import { TOUCH } from '../theme';
 
 /** Everything that can be tapped: named for screen readers, thumb-sized, and visibly pressed. */
-export default function Control({ name, role = 'button', style, disabled, ...pressable }) {
-  if (!name) throw new Error('A control needs a name.');
+export default function Control({
+  name,
+  namedByItsText,
+  role = 'button',
+  style,
+  disabled,
+  ...pressable
+}) {
+  if (!name && !namedByItsText) throw new Error('A control needs a name.');
   return (
     <Pressable
       role={role}

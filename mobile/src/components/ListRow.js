@@ -9,10 +9,7 @@ import Words from './Words';
 export default function ListRow({ picture, title, lines = [], pill, onPress }) {
   const shown = lines.filter(Boolean);
   const Row = onPress ? Control : View;
-  const control = onPress && {
-    name: [title, ...shown, pill?.label].filter(Boolean).join(', '),
-    onPress,
-  };
+  const control = onPress && { namedByItsText: true, onPress };
 
   return (
     <Row style={styles.row} {...control}>

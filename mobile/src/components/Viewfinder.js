@@ -38,12 +38,12 @@ export default function Viewfinder({ kind, onRead }) {
 const useStyles = themedStyles((palette) => ({
   window: {
     ...CENTRED,
-    height: 250,
+    height: 220,
     borderRadius: CORNER.dialog,
     overflow: 'hidden',
     backgroundColor: palette.viewfinder,
   },
   aim: { borderRadius: CORNER.control, borderWidth: 3, borderColor: palette.accent },
   book: { width: '78%', height: 140 },
-  qr: { width: 190, height: 190 },
+  qr: { width: 180, height: 180 },
 }));

@@ -7,7 +7,7 @@
 }
 .area-grid {
   box-sizing: border-box;
-  border: solid var(--hairline);
+  border: solid var(--grid);
   border-width: 1px 0 0 1px;
 }
 .area-shade {

@@ -93,7 +93,7 @@ export default function AreaMap({ name, view, range, pins, onPinPress, block, on
     ]);
   }, [map, block]);
 
-  const colours = ['card', 'hairline', 'text', 'accent', 'brand', 'onAction', 'mapShade'];
+  const colours = ['card', 'hairline', 'grid', 'text', 'accent', 'brand', 'onAction', 'mapShade'];
   const variables = Object.fromEntries(colours.map((colour) => [`--${colour}`, palette[colour]]));
   return (
     <div ref={element} className="area-map" role="group" aria-label={name} style={variables} />

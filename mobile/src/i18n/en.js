@@ -35,7 +35,7 @@ export default {
     'Your saved sign-in could not be read. Restart the app, or enter your key.',
 
   'home.title': 'Where is home?',
-  'home.lead': 'It finds families within 2 km. Tap the map or drag the pin to adjust it.',
+  'home.lead': 'We use it to find families within 2 km. Tap the map or drag the pin to adjust it.',
   'home.map': 'Map for placing your home',
   'home.pin': 'Your home’s block',
   'home.placed':
@@ -56,7 +56,7 @@ export default {
   'tab.Scan': 'Scan',
   'tab.Requests': 'Requests',
   'tab.Family': 'Family',
-  'tab.waiting': '{label}, {count} waiting for you',
+  'tab.waiting': '{label} {count} waiting for you',
 
   'map.title': 'Books nearby',
   'map.name': 'Map of families within 2 km',

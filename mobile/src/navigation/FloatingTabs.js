@@ -32,18 +32,18 @@ function TabButton({ route, isChosen, count, onPress }) {
       ) : (
         <View style={[styles.icon, isChosen && styles.chosen]}>
           <Icon name={isChosen ? ICONS[route] : `${ICONS[route]}-outline`} size={22} {...ink} />
-          {count > 0 && (
-            <View style={styles.count}>
-              <Words kind="badge" colour="onAction" allowFontScaling={false}>
-                {count}
-              </Words>
-            </View>
-          )}
         </View>
       )}
       <Words kind="badge" numberOfLines={1} adjustsFontSizeToFit {...ink}>
         {label}
       </Words>
+      {count > 0 && (
+        <View style={styles.count}>
+          <Words kind="badge" colour="onAction" allowFontScaling={false}>
+            {count}
+          </Words>
+        </View>
+      )}
     </Control>
   );
 }
@@ -112,7 +112,7 @@ const useStyles = themedStyles((palette) => ({
     ...CENTRED,
     position: 'absolute',
     top: -4,
-    right: 0,
+    right: '16%',
     minWidth: 18,
     height: 18,
     paddingHorizontal: SPACE.xs,

@@ -12,7 +12,7 @@ import ListRow from '../components/ListRow';
 import Loaded from '../components/Loaded';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
-import { PageScroll } from '../components/PageBody';
+import { PageWithAction } from '../components/PageBody';
 import Pill from '../components/Pill';
 import Tile from '../components/Tile';
 import Words from '../components/Words';
@@ -61,7 +61,7 @@ function About({ book, family }) {
   );
 }
 
-function Borrow({ book, onAsked }) {
+function Borrow({ book, query, onAsked, children }) {
   const family = useFamilyQuery().data;
   const loans = useLoansQuery().data?.loans ?? [];
   const [askToBorrow, asking] = useAskToBorrowMutation();
@@ -80,19 +80,26 @@ function Borrow({ book, onAsked }) {
   }
 
   return (
-    <>
+    <PageWithAction
+      query={query}
+      action={
+        <>
+          <Notice text={!whyNot && asking.error?.message} />
+          <Button
+            label={say('borrow.request')}
+            disabled={Boolean(whyNot)}
+            busy={asking.isLoading}
+            onPress={ask}
+          />
+          <Words kind="small" colour="supporting" centred>
+            {whyNot || say('borrow.grownUpFirst')}
+          </Words>
+        </>
+      }
+    >
+      {children}
       <ChildPicker label={say('borrow.who')} value={borrowerChildId} onChange={setPicked} />
-      <Notice text={!whyNot && asking.error?.message} />
-      <Button
-        label={say('borrow.request')}
-        disabled={Boolean(whyNot)}
-        busy={asking.isLoading}
-        onPress={ask}
-      />
-      <Words kind="small" colour="supporting" centred>
-        {whyNot || say('borrow.grownUpFirst')}
-      </Words>
-    </>
+    </PageWithAction>
   );
 }
 
@@ -107,10 +114,9 @@ export default function BookDetailScreen({ navigation, route }) {
       <Loaded query={query}>
         {({ family }) =>
           book ? (
-            <PageScroll query={query}>
+            <Borrow book={book} query={query} onAsked={showRequests}>
               <About book={book} family={family} />
-              <Borrow book={book} onAsked={showRequests} />
-            </PageScroll>
+            </Borrow>
           ) : (
             <EmptyState icon="book" title={say('book.gone')} text={say('book.goneText')} />
           )

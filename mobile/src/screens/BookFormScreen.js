@@ -8,7 +8,7 @@ import { Choice, FormInput, TextBox } from '../components/formInputs';
 import { Spinner } from '../components/Loaded';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
-import { PageScroll } from '../components/PageBody';
+import { PageWithAction } from '../components/PageBody';
 import { announceSuccess } from '../components/Toasts';
 import { useConfirm } from '../context/confirm';
 import { useServerForm } from '../hooks/useServerForm';
@@ -52,18 +52,23 @@ function BookForm({ initial, warning }) {
   const input = (name, as = TextBox) => ({ as, form, name, label: say(`bookForm.${name}`) });
 
   return (
-    <PageScroll>
+    <PageWithAction
+      action={
+        <>
+          <Notice text={form.problem} />
+          <Button label={say('bookForm.save')} busy={form.isSubmitting} onPress={form.submit} />
+        </>
+      }
+    >
       <Notice tone="warning" text={warning} />
       <FormInput {...input('title')} />
+      <FormInput {...input('category', Choice)} choices={choicesOf('category', CATEGORIES)} />
+      <FormInput {...input('ownerChildId', ChildPicker)} />
       <FormInput {...input('authors')} hint={say('bookForm.authorsHint')} />
       <FormInput {...input('series')} />
       <FormInput {...input('volume')} inputMode="numeric" />
       <FormInput {...input('isbn')} keyboardType="numbers-and-punctuation" />
-      <FormInput {...input('category', Choice)} choices={choicesOf('category', CATEGORIES)} />
-      <FormInput {...input('ownerChildId', ChildPicker)} />
-      <Notice text={form.problem} />
-      <Button label={say('bookForm.save')} busy={form.isSubmitting} onPress={form.submit} />
-    </PageScroll>
+    </PageWithAction>
   );
 }
 

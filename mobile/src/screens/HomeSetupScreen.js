@@ -6,7 +6,7 @@ import Button from '../components/Button';
 import Field from '../components/Field';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
-import { PageScroll } from '../components/PageBody';
+import { PageWithAction } from '../components/PageBody';
 import Words from '../components/Words';
 import AreaMap, { canDrawMap } from '../device/AreaMap';
 import { locateMe } from '../device/location';
@@ -78,7 +78,14 @@ export default function HomeSetupScreen({ navigation }) {
         onPress: () => navigation.navigate('Settings'),
       }}
     >
-      <PageScroll>
+      <PageWithAction
+        action={
+          <>
+            <Notice text={problem ?? saving.error?.message} />
+            <Button label={say('home.save')} busy={saving.isLoading} onPress={save} />
+          </>
+        }
+      >
         <Words colour="supporting">{say('home.lead')}</Words>
         {canDrawMap() && (
           <View style={styles.map}>
@@ -97,14 +104,12 @@ export default function HomeSetupScreen({ navigation }) {
         <Field
           label={say('home.coordinates')}
           hint={say('home.coordinatesHint')}
-          problem={problem}
+
           value={typed}
           onChangeText={(text) => pick(readCoordinates(text), text)}
           keyboardType="numbers-and-punctuation"
         />
-        <Notice text={saving.error?.message} />
-        <Button label={say('home.save')} busy={saving.isLoading} onPress={save} />
-      </PageScroll>
+      </PageWithAction>
     </Page>
   );
 }

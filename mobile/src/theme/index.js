@@ -6,6 +6,7 @@ const shared = {
   outline: '#64748B',
   veil: 'rgba(2,6,23,0.72)',
   viewfinder: '#020617',
+  grid: 'rgba(100,116,139,0.3)',
   mapShade: 'rgba(124,58,237,0.14)',
   covers: {
     pictureBook: ['#C2410C', '#9A3412'],

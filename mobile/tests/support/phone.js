@@ -1,0 +1,67 @@
+import { fork } from 'node:child_process';
+import { once } from 'node:events';
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import App from '../../App';
+
+export const { keychain } = jest.requireMock('expo-secure-store');
+
+/** Starts the real server for this file, and gives each test a phone with nothing stored. */
+export function withRealServer() {
+  let child;
+  let url;
+
+  beforeAll(async () => {
+    child = fork(require.resolve('../../../backend/tests/support/remoteWorld.js'));
+    [{ url }] = await once(child, 'message');
+  });
+
+  beforeEach(async () => {
+    process.env.EXPO_PUBLIC_API_URL = url;
+    keychain.clear();
+    await AsyncStorage.clear();
+  });
+
+  afterAll(async () => {
+    child.disconnect();
+    await once(child, 'exit');
+  });
+
+  return async (...command) => {
+    child.send(command);
+    return (await once(child, 'message'))[0];
+  };
+}
+
+export async function launchApp() {
+  cleanup();
+  render(<App />);
+  await screen.findAllByRole('heading');
+}
+
+export const tap = async (name, role = 'button') =>
+  fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+
+export const type = async (label, text) =>
+  fireEvent.changeText(await screen.findByLabelText(label), text);
+
+export const hostsOfType = (name) => screen.root.findAll((node) => node.type === name);
+
+export async function enterKey(key) {
+  await type('Family key', key);
+  await tap('Submit');
+}
+
+export async function signIn({ key }) {
+  await launchApp();
+  await enterKey(key);
+  await screen.findByText('Books nearby');
+}
+
+/** A camera reports one barcode many times over. */
+export async function holdUp(data) {
+  await waitFor(() => expect(hostsOfType('CameraView')).toHaveLength(1));
+  for (let frame = 0; frame < 5; frame += 1) {
+    for (const camera of hostsOfType('CameraView')) fireEvent(camera, 'barcodeScanned', { data });
+  }
+}

@@ -1,0 +1,59 @@
+// Stand-ins for the parts that exist only on a phone.
+import { configure } from '@testing-library/react-native';
+import axios from 'axios';
+
+axios.defaults.adapter = 'http';
+axios.defaults.proxy = false;
+configure({ asyncUtilTimeout: 20_000 });
+
+// Replies from a real server arrive when they will, outside any act().
+beforeEach(() => {
+  global.IS_REACT_ACT_ENVIRONMENT = false;
+});
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  require('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+jest.mock('@react-native-community/netinfo', () =>
+  require('@react-native-community/netinfo/jest/netinfo-mock'),
+);
+jest.mock(
+  'react-native-safe-area-context',
+  () => require('react-native-safe-area-context/jest/mock').default,
+);
+jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
+jest.mock('expo-location', () => ({
+  requestForegroundPermissionsAsync: async () => ({ status: 'denied' }),
+}));
+
+jest.mock('expo-camera', () => ({
+  CameraView: 'CameraView',
+  Camera: { requestCameraPermissionsAsync: async () => ({ granted: true }) },
+}));
+
+jest.mock('expo-secure-store', () => {
+  const keychain = new Map();
+  return {
+    keychain,
+    getItemAsync: async (name) => keychain.get(name) ?? null,
+    setItemAsync: async (name, value) => void keychain.set(name, value),
+    deleteItemAsync: async (name) => void keychain.delete(name),
+  };
+});
+
+jest.mock('react-native-maps', () => {
+  const { createElement, useImperativeHandle } = require('react');
+  function MapView({ ref, ...map }) {
+    useImperativeHandle(ref, () => ({ animateToRegion() {} }));
+    return createElement('MapView', map);
+  }
+  return {
+    __esModule: true,
+    default: MapView,
+    Circle: 'Circle',
+    Marker: 'Marker',
+    Polygon: 'Polygon',
+  };
+});
