@@ -33,5 +33,6 @@ export function connectToDevice({ dispatch, getState }) {
     stopSignIn();
     stopNetwork();
     foreground.remove();
+    dispatch(server.util.resetApiState());
   };
 }

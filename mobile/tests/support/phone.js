@@ -1,7 +1,7 @@
 import { fork } from 'node:child_process';
 import { once } from 'node:events';
 import AsyncStorage from '@react-native-async-storage/async-storage';
-import { cleanup, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
+import { cleanupAsync, fireEvent, render, screen, waitFor } from '@testing-library/react-native';
 import App from '../../App';
 
 export const { keychain } = jest.requireMock('expo-secure-store');
@@ -34,7 +34,7 @@ export function withRealServer() {
 }
 
 export async function launchApp() {
-  cleanup();
+  await cleanupAsync();
   render(<App />);
   await screen.findAllByRole('heading');
 }
