@@ -7,6 +7,7 @@ import { answerWithJson } from './http/errors.js';
 import { portal } from './portal/index.js';
 import { Refusal } from './refusal.js';
 import { apiRoutes } from './routes/index.js';
+import { socketRoutes } from './routes/socket.js';
 import { webAppRoutes } from './routes/webApp.js';
 
 const CONTENT_POLICY = {
@@ -59,6 +60,7 @@ export async function buildApp(ctx) {
 
   app.get('/', (_request, reply) => reply.redirect('/portal'));
   app.register(apiRoutes, { ctx });
+  app.register(socketRoutes, { ctx });
   app.register(portal, { ctx, prefix: '/portal' });
   app.register(webAppRoutes, { prefix: '/app' });
   return app;

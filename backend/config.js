@@ -61,6 +61,10 @@ const SETTINGS = {
     about: 'The mail server. Without one, mail goes to DATA_DIR/mail and the terminal.',
     schema: urlWith(['smtp:', 'smtps:'], 'must start with smtp:// or smtps://'),
   },
+  PUSH_URL: {
+    about: 'A gorush gateway for reminders. Without one, they go by mail.',
+    schema: urlWith(['http:', 'https:'], 'must start with https:// or http://'),
+  },
   LOG_LEVEL: {
     about: 'How much to log: error, warn, info, or debug for a line on each request.',
     usual: 'info',

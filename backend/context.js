@@ -3,6 +3,7 @@ import { connectDatabase, migrate } from './database.js';
 import { createMailer } from './mail/mailer.js';
 import { loadSecrets } from './secrets.js';
 import { createAccessTokens } from './services/accessTokens.js';
+import { createNews } from './services/liveUpdates.js';
 
 /** Opens what services need. Each service takes this context as its first argument. */
 export async function openContext(config, { log, clock = Date.now, print }) {
@@ -21,6 +22,7 @@ export async function openContext(config, { log, clock = Date.now, print }) {
         .catch((err) => log.error({ err }, 'background work failed'))
         .finally(() => unfinished.delete(running));
       unfinished.add(running);
+      return running;
     }
 
     async function settled() {
@@ -35,6 +37,7 @@ export async function openContext(config, { log, clock = Date.now, print }) {
       secrets,
       accessTokens: createAccessTokens(secrets, clock),
       sendMail: createMailer(config, print),
+      news: createNews(),
       inBackground,
       settled,
       close: () => settled().then(() => db.destroy()),

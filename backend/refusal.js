@@ -8,6 +8,10 @@ export class Refusal extends Error {
     this.status = REFUSALS[code].status;
     this.details = details;
   }
+
+  toJSON() {
+    return { error: this.message, code: this.code, ...this.details };
+  }
 }
 
 /** Missing, hidden and foreign things all answer alike. */

@@ -1,7 +1,8 @@
 import { Cron } from 'croner';
 import { deleteExpired } from './models/rows.js';
+import { sendDueReminders } from './services/reminders.js';
 
-const SHORT_LIVED_TABLES = ['attempts', 'buckets', 'portalVisits'];
+const SHORT_LIVED_TABLES = ['attempts', 'buckets', 'portalVisits', 'keptReplies'];
 
 export async function purgeExpired({ db, clock }) {
   for (const table of SHORT_LIVED_TABLES) await deleteExpired(db, table, clock());
@@ -9,6 +10,8 @@ export async function purgeExpired({ db, clock }) {
 
 /** Gives the function that stops it. */
 export function scheduleChores(ctx) {
-  const job = new Cron('* * * * *', () => ctx.inBackground(() => purgeExpired(ctx)));
-  return () => job.stop();
+  const jobs = [purgeExpired, sendDueReminders].map(
+    (chore) => new Cron('* * * * *', { protect: true }, () => ctx.inBackground(() => chore(ctx))),
+  );
+  return () => jobs.forEach((job) => job.stop());
 }

@@ -1,3 +1,5 @@
+import { sql } from 'kysely';
+
 /**
  * Runs `work` with a context whose `db` is one transaction, and whose `afterCommit` holds effects
  * back until it has committed. Inside another transaction it joins that one.
@@ -10,4 +12,18 @@ export async function inTransaction(ctx, work) {
   const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
   for (const effect of effects) ctx.inBackground(() => effect(ctx));
   return result;
+}
+
+/** Within a transaction: if `work` fails, only its own changes and effects are undone. */
+export async function inSavepoint(ctx, work) {
+  const effects = [];
+  await sql`savepoint attempt`.execute(ctx.db);
+  try {
+    const result = await work({ ...ctx, afterCommit: (effect) => effects.push(effect) });
+    for (const effect of effects) ctx.afterCommit(effect);
+    return result;
+  } catch (error) {
+    await sql`rollback to savepoint attempt`.execute(ctx.db);
+    throw error;
+  }
 }

@@ -1,3 +1,5 @@
+const { APP_ID } = require('@books/rules/app');
+
 const androidGoogleMapsApiKey = process.env.ANDROID_MAPS_KEY;
 
 const UNWANTED_ON_ANDROID = [
@@ -16,10 +18,11 @@ module.exports = {
   icon: './assets/icon.png',
   orientation: 'portrait',
   userInterfaceStyle: 'automatic',
-  ios: { bundleIdentifier: 'org.neighbourhoodbooks.app', supportsTablet: true },
+  ios: { bundleIdentifier: APP_ID, supportsTablet: true },
   android: {
-    package: 'org.neighbourhoodbooks.app',
+    package: APP_ID,
     allowBackup: false,
+    googleServicesFile: process.env.ANDROID_PUSH_CONFIG,
     blockedPermissions: UNWANTED_ON_ANDROID.map((name) => `android.permission.${name}`),
   },
   web: { output: 'single', favicon: './assets/icon.png' },
@@ -43,6 +46,7 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
+    'expo-notifications',
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],

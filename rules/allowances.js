@@ -13,6 +13,7 @@ export const ALLOWANCES = {
   codesPerRecipientMinute: { most: 1, span: MINUTE },
   codesPerRecipientDay: { most: 10, span: DAY },
   codesPerAddress: { most: 30, span: HOUR },
+  messagesPerLoan: { most: 30, span: DAY },
   homeChanges: { most: 5, span: 30 * DAY },
 };
 

@@ -48,6 +48,17 @@ export const oneOf = (label, options) =>
 
 export const yesOrNo = (label) => v.boolean(`${label} must be true or false.`);
 
+/** ISO 8601 with a zone, read as milliseconds. */
+export function moment(label) {
+  const sentence = `${label} must be written like 2027-03-06T10:00:00Z.`;
+  return v.pipe(
+    v.string(sentence),
+    v.isoTimestamp(sentence),
+    v.transform(Date.parse),
+    v.number(sentence),
+  );
+}
+
 const numberWithin = (min, max, sentence) =>
   v.pipe(v.number(sentence), v.minValue(min, sentence), v.maxValue(max, sentence));
 

@@ -4,7 +4,9 @@ import {
   oneOf,
   optionalIsbn,
   optionalLine,
+  point,
   record,
+  moment,
   requiredLine,
   uuid,
   wholeNumber,
@@ -12,6 +14,7 @@ import {
 } from './fields.js';
 import { LIMITS } from './limits.js';
 import { LOAN_STATES } from './loans.js';
+import { PRESETS } from './presets.js';
 
 export const AGE_BANDS = ['0-5', '6-8', '9-12', '13+'];
 export const CATEGORIES = ['pictureBook', 'comic', 'manga', 'novel', 'other'];
@@ -30,6 +33,8 @@ export const keyInput = record({
   platform: oneOf('The platform', ['ios', 'android', 'web']),
   pushToken,
 });
+
+export const ownKeyInput = record({ key: keyInput.entries.key });
 
 export const refreshInput = record({
   refreshToken: v.string('The refresh token must be text.'),
@@ -56,6 +61,18 @@ export const bookInput = record({
   volume: v.nullish(wholeNumber('The volume', 0, LIMITS.volume)),
 });
 
+export const bookEditInput = v.partial(
+  record({ ...bookInput.entries, status: oneOf('The status', ['available', 'hidden']) }),
+);
+
+export const settingsInput = v.partial(
+  record({
+    loanDays: wholeNumber('The loan length', LIMITS.loanDays.min, LIMITS.loanDays.max),
+    notifyRequests: yesOrNo('The field "notifyRequests"'),
+    notifyDue: yesOrNo('The field "notifyDue"'),
+  }),
+);
+
 export const shelfFilterInput = record({
   category: v.optional(v.picklist(['', ...CATEGORIES], category.message)),
   series: optionalLine('The series', LIMITS.series),
@@ -71,3 +88,20 @@ export const moveInput = record({
   barcode: v.nullish(anyText('The barcode', 256)),
   typed: v.optional(yesOrNo('The field "typed"')),
 });
+
+const carriesOnlyItsOwn = (message) =>
+  ['at', 'point'].every(
+    (field) => (message[field] !== undefined) === (PRESETS[message.presetCode].carries === field),
+  );
+
+export const messageInput = v.pipe(
+  record({
+    presetCode: oneOf('The preset code', Object.keys(PRESETS)),
+    at: v.optional(moment('The time')),
+    point: v.optional(point),
+  }),
+  v.check(
+    carriesOnlyItsOwn,
+    'The field "at" goes with meetAt and "point" with meetHere, and with no other preset.',
+  ),
+);

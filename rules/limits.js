@@ -1,5 +1,7 @@
 export const LIMITS = {
   bodyBytes: 64 * 1024,
+  frameBytes: 4096,
+  socketsPerFamily: 200,
   signInCallsPerMinute: 600,
   displayName: 30,
   nickname: 20,

@@ -56,7 +56,7 @@ export function refusalToBorrow(book, theirLoans) {
   return open.length >= LIMITS.openLoansPerChild ? 'tooManyLoans' : null;
 }
 
-const isRequestedBook = (isbn, barcode) => readIsbn(barcode).isbn === isbn;
+export const isRequestedBook = (isbn, barcode) => readIsbn(barcode).isbn === isbn;
 
 function judgeTap(loan, role, now) {
   const otherHasTapped = loan.tappedBy !== null && loan.tappedBy !== role;

@@ -11,6 +11,7 @@ const BY_STATUS = {
       'The last digit of that ISBN does not match the rest. Check it, or if the book is misprinted, save it with no ISBN.',
     blockedWords: 'That has a word that is not allowed here.',
     contactDetails: 'That cannot hold a link, an e-mail address or a phone number.',
+    badMeetingTime: 'Choose a time between now and 14 days from now.',
     wrongCode: 'That is not the code that we sent.',
     codeExpired: 'That code no longer works. Ask for a new one.',
   },
@@ -34,6 +35,11 @@ const BY_STATUS = {
     alreadyRegistered: 'That e-mail address already has a family.',
     keyAlreadyShown:
       'Your key was already made, and is shown only once. If you missed it, replace it.',
+    keyReused: 'That Idempotency-Key was used for a different request.',
+    bookHeld: 'A loan holds this book, so its ISBN and status cannot change until the loan ends.',
+    bookHeldNotDeleted: 'A loan holds this book. It can be deleted once the loan has ended.',
+    presetClosed: 'That message cannot be sent at this stage of the loan.',
+    tooCloseToHome: 'That is too close to your home. Choose a public place at least 100 m away.',
     homeNeeded: 'Set your home first, so that neighbours can be found.',
     outOfRange: 'This family is out of range',
     ownBook: 'A family cannot borrow its own books.',
@@ -54,6 +60,7 @@ const BY_STATUS = {
     keyEntryLocked: 'Too many wrong keys. Key entry is locked for now.',
     tooManyRequests: 'Too many requests at once. Wait a moment and try again.',
     tooManyCodes: 'Too many codes have been asked for.',
+    tooManyMessages: 'You can send 30 messages a day about one loan. Try again later.',
     tooManyHomeChanges: 'A home can be changed 5 times in 30 days. Try again later.',
   },
   500: {

@@ -7,6 +7,7 @@ const whatIsMissed = (config) => ({
   SMTP_URL:
     !config.smtpUrl &&
     `Parents get no mail. It is shown here and kept in ${mailFolder(config.dataDir)}.`,
+  PUSH_URL: !config.pushUrl && 'Phones get no push messages, so reminders go by mail.',
 });
 
 export async function serve() {

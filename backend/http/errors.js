@@ -33,9 +33,5 @@ export function startRefusing(reply, { status, details }) {
 
 export const answerWithJson = (log) => (error, _request, reply) => {
   const refusal = asRefusal(error, log);
-  return startRefusing(reply, refusal).send({
-    error: refusal.message,
-    code: refusal.code,
-    ...refusal.details,
-  });
+  return startRefusing(reply, refusal).send(refusal.toJSON());
 };

@@ -18,6 +18,9 @@ export const tokens = objectOf({ accessToken: text, refreshToken: text });
 export const signedIn = extend(tokens, { family: familySummary });
 export const keyLock = objectOf({ retryAfterSeconds: integer });
 
+export const pushStatus = objectOf({ reachedByPush: flag });
+export const settings = objectOf({ loanDays: integer, notifyRequests: flag, notifyDue: flag });
+
 export const child = objectOf({ id: text, familyId: text, nickname: text, ageBand: text });
 export const publicPoint = objectOf({ publicLat: orNull(number), publicLng: orNull(number) });
 export const ownFamily = extend(familySummary, {
@@ -80,7 +83,18 @@ const loan = objectOf({
   updatedAt: time,
 });
 export const loanList = objectOf({ loans: listOf(loan) });
+const plan = objectOf({ at: orNull(time), point: orNull(point) });
+export const message = extend(plan, {
+  id: text,
+  loanId: text,
+  fromFamilyId: text,
+  presetCode: text,
+  createdAt: time,
+});
 export const loanDetail = extend(loan, {
+  plan,
+  presets: listOf(text),
+  messages: listOf(message),
   events: listOf(
     objectOf({ state: text, by: text, proof: orNull(text), waits: flag, createdAt: time }),
   ),

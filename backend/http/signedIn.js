@@ -1,8 +1,14 @@
+import { requiredLine } from '../../rules/fields.js';
 import { identifyCaller } from '../services/devices.js';
+import { onlyOnce } from '../services/idempotency.js';
+import { parseInput } from './validation.js';
+
+const idempotencyKey = requiredLine('The Idempotency-Key', 255);
 
 /**
  * Makes every route in `scope` need a signed-in device. Its handler gets a context that names the
- * caller, then the request, and its result goes out under the route's one declared status.
+ * caller, then the request, and its result goes out under the route's one declared status. A write
+ * honours Idempotency-Key unless its config says `replayable: false`.
  */
 export function requireSignIn(scope, ctx) {
   scope.decorateRequest('caller', null);
@@ -13,11 +19,30 @@ export function requireSignIn(scope, ctx) {
   });
 
   scope.addHook('onRoute', (route) => {
-    const { handler } = route;
+    const { handler, config: { replayable = !['GET', 'HEAD'].includes(route.method) } = {} } =
+      route;
     const status = Number(Object.keys(route.schema.response)[0]);
+
     route.handler = async (request, reply) => {
-      const result = await handler({ ...ctx, ...request.caller }, request);
-      return reply.code(status).send(status === 204 ? undefined : result);
+      async function answer(callerCtx) {
+        const result = await handler(callerCtx, request);
+        return { status, body: status === 204 ? null : reply.code(status).serialize(result) };
+      }
+
+      const callerCtx = { ...ctx, ...request.caller };
+      const key = replayable ? request.headers['idempotency-key'] : undefined;
+      const answered = await (key === undefined
+        ? answer(callerCtx)
+        : onlyOnce(
+            callerCtx,
+            parseInput(idempotencyKey, key),
+            [request.method, request.url, request.body],
+            answer,
+          ));
+      reply.code(answered.status);
+      return answered.body === null
+        ? reply.send()
+        : reply.type('application/json').send(answered.body);
     };
   });
 }

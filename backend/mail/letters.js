@@ -44,3 +44,11 @@ export const copiedSignInLetter = (config, platform) =>
     `The sign-in of one of your devices (${PLATFORM_NAMES[platform]}) was used from two places, so we ended it.`,
     `Enter your family key on that device to carry on. You can check your devices in ${portal(config)}.`,
   );
+
+export const reminderLetter = ({ publicUrl }, { title, body }, loan) =>
+  letter(
+    title,
+    `The book is “${loan.title}”. ${body}`,
+    ...(publicUrl ? [`${publicUrl}/app/loans/${loan.id}`] : []),
+    'You can switch these reminders off in the app’s Settings.',
+  );

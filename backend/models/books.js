@@ -54,3 +54,5 @@ export async function booksOf(db, familyId) {
 
 export const countBooks = (db, familyId) =>
   countRows(db.selectFrom('books').where('familyId', '=', familyId));
+
+export const deleteBook = (db, id) => db.deleteFrom('books').where('id', '=', id).execute();

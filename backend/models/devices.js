@@ -3,7 +3,7 @@ export const insertDevice = (db, device) => db.insertInto('devices').values(devi
 export const findDevice = (db, id) =>
   db
     .selectFrom('devices')
-    .select(['id', 'familyId', 'refreshHash'])
+    .select(['id', 'familyId', 'refreshHash', 'pushToken'])
     .where('id', '=', id)
     .executeTakeFirst();
 
@@ -27,4 +27,13 @@ export const deleteDevices = (db, match) =>
     .deleteFrom('devices')
     .where((device) => device.and(match))
     .returning(['id', 'familyId', 'platform'])
+    .execute();
+
+export const pushTargetsOf = (db, familyId) =>
+  db
+    .selectFrom('devices')
+    .select(['platform', 'pushToken'])
+    .distinct()
+    .where('familyId', '=', familyId)
+    .where('pushToken', 'is not', null)
     .execute();

@@ -1,4 +1,5 @@
 import { OPEN_STATES } from '../../rules/loans.js';
+import { nextPosition } from './rows.js';
 
 const loansWithFamilies = (db) =>
   db
@@ -54,14 +55,12 @@ export const openLoansWhere = (db, match) =>
 export const appendEvent = (db, loanId, { waits = false, ...event }) =>
   db
     .insertInto('loanEvents')
-    .values(({ selectFrom, fn }) => ({
+    .values({
       ...event,
       loanId,
       waits: Number(waits),
-      position: selectFrom('loanEvents')
-        .select(fn.countAll().as('total'))
-        .where('loanId', '=', loanId),
-    }))
+      position: nextPosition(db, 'loanEvents', loanId),
+    })
     .execute();
 
 export const eventsOf = (db, loanId) =>

@@ -19,10 +19,12 @@ export const findAccountByEmail = (db, email) =>
 export const findAccountOfFamily = (db, familyId) =>
   accounts(db).where('families.id', '=', familyId).executeTakeFirst();
 
+export const findAccountByKey = (db, keyHash) =>
+  accounts(db).where('keyHash', '=', keyHash).executeTakeFirst();
+
 /** The lock orders a sign-in against the replacement of its key. */
 export async function lockAccountByKey(db, keyHash) {
-  const parent = await lockRow(db, 'parents', { keyHash });
-  return parent && findAccountByEmail(db, parent.email);
+  return (await lockRow(db, 'parents', { keyHash })) && findAccountByKey(db, keyHash);
 }
 
 /** Nothing is returned if the address is taken. */

@@ -17,3 +17,10 @@ export async function countRows(query) {
 
 export const deleteExpired = (db, table, now) =>
   db.deleteFrom(table).where('expiresAt', '<=', now).execute();
+
+/** The next place in a loan's events or messages. Their times alone could tie. */
+export const nextPosition = (db, table, loanId) =>
+  db
+    .selectFrom(table)
+    .select((rows) => rows.fn.countAll().as('total'))
+    .where('loanId', '=', loanId);

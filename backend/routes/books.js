@@ -1,9 +1,10 @@
 import { isbn, record } from '../../rules/fields.js';
-import { bookInput } from '../../rules/inputs.js';
+import { bookEditInput, bookInput } from '../../rules/inputs.js';
 import * as replies from '../http/replies.js';
+import { idInPath } from '../http/validation.js';
 import { found } from '../refusal.js';
 import { lookUpIsbn } from '../services/catalogue.js';
-import { addBook, ownShelf } from '../services/shelf.js';
+import { addBook, editBook, ownShelf, removeBook } from '../services/shelf.js';
 
 export async function bookRoutes(app) {
   app.get('/books', { schema: { response: { 200: replies.ownShelf } } }, ownShelf);
@@ -12,6 +13,18 @@ export async function bookRoutes(app) {
     '/books',
     { schema: { body: bookInput, response: { 201: replies.ownBook } } },
     (ctx, { body }) => addBook(ctx, body),
+  );
+
+  app.patch(
+    '/books/:id',
+    { schema: { params: idInPath, body: bookEditInput, response: { 200: replies.ownBook } } },
+    (ctx, { params, body }) => editBook(ctx, params.id, body),
+  );
+
+  app.delete(
+    '/books/:id',
+    { schema: { params: idInPath, response: { 204: replies.nothing } } },
+    (ctx, { params }) => removeBook(ctx, params.id),
   );
 
   app.get(

@@ -1,11 +1,25 @@
-import { pushTokenInput } from '../../rules/inputs.js';
+import { ownKeyInput, pushTokenInput } from '../../rules/inputs.js';
+import { burstLimit } from '../http/burstLimit.js';
 import * as replies from '../http/replies.js';
-import { setPushToken, signOutDevices } from '../services/devices.js';
+import { pushStatus, setPushToken, signOutDevices } from '../services/devices.js';
+import { confirmOwnKey } from '../services/keyEntry.js';
 
 export async function deviceRoutes(app) {
   app.post('/auth/sign-out', { schema: { response: { 204: replies.nothing } } }, (ctx) =>
     signOutDevices(ctx, { id: ctx.deviceId }),
   );
+
+  // Not replayable: a kept reply would roll back the failure that the lockout has to count.
+  app.post(
+    '/auth/confirm-key',
+    {
+      config: { ...burstLimit.config, replayable: false },
+      schema: { body: ownKeyInput, response: { 204: replies.nothing } },
+    },
+    (ctx, { body, ip }) => confirmOwnKey(ctx, body.key, ip),
+  );
+
+  app.get('/device', { schema: { response: { 200: replies.pushStatus } } }, pushStatus);
 
   app.put(
     '/device',

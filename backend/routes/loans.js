@@ -1,6 +1,7 @@
-import { loanInput, moveInput } from '../../rules/inputs.js';
+import { loanInput, messageInput, moveInput } from '../../rules/inputs.js';
 import * as replies from '../http/replies.js';
 import { idInPath } from '../http/validation.js';
+import { sendPreset } from '../services/loanMessages.js';
 import { draftLoan, moveLoan } from '../services/loans.js';
 import { loanDetail, loanList } from '../services/loanViews.js';
 
@@ -23,5 +24,11 @@ export async function loanRoutes(app) {
     '/loans/:id/transition',
     { schema: { params: idInPath, body: moveInput, response: { 200: replies.loanDetail } } },
     (ctx, { params, body }) => moveLoan(ctx, params.id, body),
+  );
+
+  app.post(
+    '/loans/:id/messages',
+    { schema: { params: idInPath, body: messageInput, response: { 201: replies.message } } },
+    (ctx, { params, body }) => sendPreset(ctx, params.id, body),
   );
 }

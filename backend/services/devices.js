@@ -11,6 +11,8 @@ import {
 import { findAccountOfFamily } from '../models/parents.js';
 import { Refusal } from '../refusal.js';
 import { randomToken } from '../secrets.js';
+import { inTransaction } from '../transaction.js';
+import { pushTargets } from './push.js';
 
 const REFRESH_TOKEN = /^([\da-f-]{36})\.([\w-]{43})\.[\w-]{43}$/;
 
@@ -34,7 +36,13 @@ function deviceIdIn(ctx, refreshToken) {
   return id;
 }
 
-export const signOutDevices = ({ db }, match) => deleteDevices(db, match);
+export const signOutDevices = (outer, match) =>
+  inTransaction(outer, async (ctx) => {
+    const devices = await deleteDevices(ctx.db, match);
+    // With no news to pass on, each of the family's sockets just checks its own device.
+    if (devices.length) ctx.afterCommit(({ news }) => news.emit(devices[0].familyId));
+    return devices;
+  });
 
 /** The id that a phone claims only replaces its own earlier sign-in within the same family. */
 export async function bindDevice(ctx, { familyId, email }, { deviceId, platform, pushToken }) {
@@ -93,10 +101,20 @@ export async function renewTokens(ctx, { refreshToken, attemptId }) {
 }
 
 /** Asks the database on every call, so that removing a device takes effect at once. */
-export async function identifyCaller(ctx, accessToken) {
-  const device = await findDevice(ctx.db, ctx.accessTokens.deviceIdOf(accessToken));
+export async function requireDevice({ db }, id) {
+  const device = await findDevice(db, id);
   if (!device) throw new Refusal('signedOut');
   return { deviceId: device.id, familyId: device.familyId };
+}
+
+export const identifyCaller = async (ctx, accessToken) =>
+  requireDevice(ctx, ctx.accessTokens.deviceIdOf(accessToken));
+
+/** Where push does not reach a phone, it schedules its own reminders. */
+export async function pushStatus(ctx) {
+  const { pushToken } = await findDevice(ctx.db, ctx.deviceId);
+  const targets = await pushTargets(ctx, ctx.familyId);
+  return { reachedByPush: targets.some((target) => target.pushToken === pushToken) };
 }
 
 export const setPushToken = ({ db, deviceId }, pushToken) =>

@@ -1,6 +1,6 @@
 import AsyncLock from 'async-lock';
 import { isCompleteKey, keySymbols } from '../../rules/key.js';
-import { lockAccountByKey } from '../models/parents.js';
+import { findAccountByKey, lockAccountByKey } from '../models/parents.js';
 import { Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 import { bindDevice } from './devices.js';
@@ -19,38 +19,41 @@ const keyBuckets = (ctx, deviceId, { address, site }) =>
     ...(site && { keysPerSite: site }),
   });
 
-async function signIn(outer, entry, buckets, attemptId) {
-  if (!isCompleteKey(entry.key)) return null;
-  const keyHash = await outer.secrets.hashKey(keySymbols(entry.key));
-
-  return inTransaction(outer, async (ctx) => {
-    const account = await lockAccountByKey(ctx.db, keyHash);
-    if (!account) return null;
-    await takeBackAttempt(ctx, buckets, attemptId);
-    const tokens = await bindDevice(ctx, account, entry);
-    return { ...tokens, family: await familySummary(ctx, account.familyId) };
-  }).catch(async (error) => {
-    // Only a right key gets as far as a refusal, and that is no failed guess.
-    if (error instanceof Refusal) await takeBackAttempt(outer, buckets, attemptId);
-    throw error;
-  });
-}
-
-export function enterKey(ctx, entry, ip) {
+/** Judges a key under the lockout, and gives its hash if it is right. `familyId` narrows it to one family's. */
+function judgeKey(ctx, { key, deviceId, familyId }, ip) {
   const networks = networksOf(ip);
-  const buckets = keyBuckets(ctx, entry.deviceId, networks);
+  const buckets = keyBuckets(ctx, deviceId, networks);
 
   return turns.acquire(networks.site ?? networks.address, async () => {
     // Recorded before the key is looked at, so that simultaneous guesses cannot outrun the count.
     const attemptId = await spendAttempt(ctx, buckets, 'keyEntryLocked');
-    const signedIn = await signIn(ctx, entry, buckets, attemptId);
-    if (signedIn) return signedIn;
+    const keyHash = isCompleteKey(key) && (await ctx.secrets.hashKey(keySymbols(key)));
+    const account = keyHash && (await findAccountByKey(ctx.db, keyHash));
+    if (account && account.familyId === (familyId ?? account.familyId)) {
+      await takeBackAttempt(ctx, buckets, attemptId);
+      return keyHash;
+    }
 
     const retryAfterSeconds = await secondsToWait(ctx, buckets);
     if (retryAfterSeconds) ctx.log.warn('key entry was locked after repeated wrong keys');
     throw new Refusal('keyNotRecognised', retryAfterSeconds ? { retryAfterSeconds } : {});
   });
 }
+
+export async function enterKey(outer, entry, ip) {
+  const keyHash = await judgeKey(outer, entry, ip);
+  return inTransaction(outer, async (ctx) => {
+    const account = await lockAccountByKey(ctx.db, keyHash);
+    // The key may have been replaced in the meantime.
+    if (!account) throw new Refusal('keyNotRecognised');
+    const tokens = await bindDevice(ctx, account, entry);
+    return { ...tokens, family: await familySummary(ctx, account.familyId) };
+  });
+}
+
+/** For a forgotten PIN. Another family's key counts as a wrong one. */
+export const confirmOwnKey = (ctx, key, ip) =>
+  judgeKey(ctx, { key, deviceId: ctx.deviceId, familyId: ctx.familyId }, ip);
 
 export const lockSecondsLeft = (ctx, deviceId, ip) =>
   secondsToWait(ctx, keyBuckets(ctx, deviceId, networksOf(ip)));

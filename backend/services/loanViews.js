@@ -1,5 +1,7 @@
 import { LIMITS } from '../../rules/limits.js';
 import { actionsFor, isOverdue, roleIn } from '../../rules/loans.js';
+import { latestPlan, presetsFor } from '../../rules/presets.js';
+import { messagesOf } from '../models/loanMessages.js';
 import { eventsOf, findLoan, loansOf } from '../models/loans.js';
 import { found } from '../refusal.js';
 import { withDates } from './dates.js';
@@ -33,8 +35,12 @@ export async function loanList(ctx) {
 export async function loanDetail(ctx, id) {
   const loan = await ownLoan(ctx, id);
   const events = await eventsOf(ctx.db, id);
+  const messages = await messagesOf(ctx.db, id);
   return {
     ...viewOf(loan, ctx),
+    messages,
+    plan: latestPlan(loan.state, messages),
+    presets: presetsFor(loan.state, loan.role),
     events: events
       .filter((event) => event.state !== 'draft' || loan.role === 'borrower')
       .map(withDates),

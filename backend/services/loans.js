@@ -7,7 +7,9 @@ import { appendEvent, insertLoan, openLoansWhere, updateLoan } from '../models/l
 import { found, Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 import { distanceTo } from './homes.js';
+import { announceLoan } from './liveUpdates.js';
 import { loanDetail, ownLoan } from './loanViews.js';
+import { planReminders } from './reminders.js';
 
 /** A loan keeps its own copy, so that it can be read after the book is edited or deleted. */
 const copyOf = ({ title, isbn, category, coverUrl }) => ({ title, isbn, category, coverUrl });
@@ -32,7 +34,7 @@ export const draftLoan = (outer, { bookId, borrowerChildId }) =>
 
     const id = randomUUID();
     const now = ctx.clock();
-    await insertLoan(ctx.db, {
+    const loan = {
       ...copyOf(book),
       id,
       bookId,
@@ -40,9 +42,12 @@ export const draftLoan = (outer, { bookId, borrowerChildId }) =>
       lenderFamilyId: book.familyId,
       borrowerFamilyId: ctx.familyId,
       state: 'draft',
+      requestedAt: null,
       createdAt: now,
       updatedAt: now,
-    });
+    };
+    await insertLoan(ctx.db, loan);
+    announceLoan(ctx, loan, 'loan');
     await appendEvent(ctx.db, id, { state: 'draft', by: 'borrower', createdAt: now });
     return loanDetail(ctx, id);
   });
@@ -63,12 +68,24 @@ const ON_ARRIVAL = {
   },
 };
 
+export async function lockOwnLoan(ctx, id) {
+  const { bookId } = await ownLoan(ctx, id);
+  const book = bookId && (await lockBook(ctx.db, bookId));
+  // Read again now that the book is locked, since the other family may have got there first.
+  return { book, loan: await ownLoan(ctx, id) };
+}
+
+async function recordStep(ctx, loan, changes, event) {
+  const changed = { ...loan, ...changes };
+  await updateLoan(ctx.db, loan.id, { ...changes, updatedAt: event.createdAt });
+  await appendEvent(ctx.db, loan.id, event);
+  if (changed.state !== loan.state) await planReminders(ctx, changed);
+  announceLoan(ctx, changed, 'loan');
+}
+
 export const moveLoan = (outer, id, move) =>
   inTransaction(outer, async (ctx) => {
-    const { bookId } = await ownLoan(ctx, id);
-    const book = bookId && (await lockBook(ctx.db, bookId));
-    // Read again now that the book is locked, since the other family may have got there first.
-    const loan = await ownLoan(ctx, id);
+    const { loan, book } = await lockOwnLoan(ctx, id);
     const now = ctx.clock();
 
     const { refusal, proof, waits } = judgeMove(loan, loan.role, move, now);
@@ -81,7 +98,24 @@ export const moveLoan = (outer, id, move) =>
           tappedBy: null,
           ...(await ON_ARRIVAL[move.to]?.(ctx, { loan, book, now })),
         };
-    await updateLoan(ctx.db, id, { ...changes, updatedAt: now });
-    await appendEvent(ctx.db, id, { state: move.to, by: loan.role, proof, waits, createdAt: now });
+    await recordStep(ctx, loan, changes, {
+      state: move.to,
+      by: loan.role,
+      proof,
+      waits,
+      createdAt: now,
+    });
     return loanDetail(ctx, id);
   });
+
+/** For a locked book that is about to be deleted. */
+export async function cancelDraftsOf(ctx, bookId) {
+  for (const draft of await openLoansWhere(ctx.db, { bookId })) {
+    await recordStep(
+      ctx,
+      draft,
+      { state: 'cancelled' },
+      { state: 'cancelled', by: 'lender', createdAt: ctx.clock() },
+    );
+  }
+}

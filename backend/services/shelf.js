@@ -1,11 +1,20 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../rules/limits.js';
-import { booksOf, countBooks, findBook, insertBook } from '../models/books.js';
+import {
+  booksOf,
+  countBooks,
+  deleteBook,
+  findBook,
+  insertBook,
+  lockBook,
+  updateBook,
+} from '../models/books.js';
 import { lockChild } from '../models/children.js';
 import { lockFamily } from '../models/families.js';
 import { found, Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 import { lookUpIsbn } from './catalogue.js';
+import { cancelDraftsOf } from './loans.js';
 import { refuseUnfitText } from './publicText.js';
 
 export const ownShelf = async ({ db, familyId }) => ({ books: await booksOf(db, familyId) });
@@ -32,3 +41,30 @@ export function addBook(outer, details) {
     return findBook(db, id);
   });
 }
+
+async function lockOwnBook({ db, familyId }, id) {
+  const book = await lockBook(db, id);
+  return found(book?.familyId === familyId && book);
+}
+
+export const editBook = (outer, id, edits) =>
+  inTransaction(outer, async (ctx) => {
+    const book = await lockOwnBook(ctx, id);
+    const isChanged = (field) => field in edits && edits[field] !== book[field];
+    if (book.held && (isChanged('isbn') || isChanged('status'))) throw new Refusal('bookHeld');
+    if (isChanged('ownerChildId')) found(await lockChild(ctx.db, ctx.familyId, edits.ownerChildId));
+
+    const edited = { ...book, ...edits };
+    const catalogued = lookUpIsbn(edited.isbn);
+    refuseUnfitText(edited, catalogued);
+    await updateBook(ctx.db, id, { ...edits, coverUrl: catalogued?.coverUrl ?? null });
+    return findBook(ctx.db, id);
+  });
+
+export const removeBook = (outer, id) =>
+  inTransaction(outer, async (ctx) => {
+    const book = await lockOwnBook(ctx, id);
+    if (book.held) throw new Refusal('bookHeldNotDeleted');
+    await cancelDraftsOf(ctx, id);
+    await deleteBook(ctx.db, id);
+  });

@@ -17,6 +17,10 @@ const BODIES = {
   'POST /auth/refresh': { refreshToken: 'abc', attemptId: id },
   'POST /auth/sign-out': null,
   'PUT /device': { pushToken: 'abc' },
+  'GET /device': null,
+  'POST /auth/confirm-key': { key: 'AAAA-BBBB-CCCC' },
+  'GET /settings': null,
+  'PATCH /settings': { loanDays: 14, notifyRequests: true, notifyDue: false },
   'GET /family': null,
   'POST /children': { nickname: 'Fox', ageBand: '6-8' },
   'PUT /home': PARK,
@@ -24,11 +28,14 @@ const BODIES = {
   'GET /families/:id/books': null,
   'GET /books': null,
   'POST /books': { ...GRUFFALO, ownerChildId: id, authors: ['A'], series: 'S', volume: 1 },
+  'PATCH /books/:id': { title: 'T', status: 'hidden', isbn: GRUFFALO.isbn },
+  'DELETE /books/:id': null,
   'GET /catalogue/:isbn': null,
   'GET /loans': null,
   'POST /loans': { bookId: id, borrowerChildId: id },
   'GET /loans/:id': null,
   'POST /loans/:id/transition': { to: 'handedOver', barcode: '1', typed: true },
+  'POST /loans/:id/messages': { presetCode: 'meetAt', at: '2027-03-06T10:00:00Z' },
 };
 const OPEN_TO_ALL = /health|auth\/(key|lock|refresh)/;
 const JSON_TYPE = { 'content-type': 'application/json' };
@@ -94,7 +101,7 @@ test('the table above lists every API route, and all but the sign-in routes need
   const world = await worldFor(t);
   await world.app.ready();
   assert.deepEqual(
-    routes.filter((route) => !/HEAD| \/$|\/portal|\/app/.test(route)).sort(),
+    routes.filter((route) => !/HEAD| \/$|\/portal|\/app|\/ws/.test(route)).sort(),
     Object.keys(BODIES).sort(),
   );
 

@@ -8,14 +8,8 @@ import {
   MATILDA,
   refused,
   succeeded,
-  twoNeighbours,
+  neighboursFor,
 } from './support/families.js';
-import { worldFor } from './support/world.js';
-
-async function neighboursFor(t) {
-  const world = await worldFor(t);
-  return { world, ...(await twoNeighbours(world)) };
-}
 
 test('acceptance check 7: a request is a draft until the parent approves, then the lender sees it', async (t) => {
   const { lender, borrower } = await neighboursFor(t);

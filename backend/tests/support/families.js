@@ -1,5 +1,6 @@
 import assert from 'node:assert/strict';
 import { stepFrom } from '../../../rules/distance.js';
+import { worldFor } from './world.js';
 
 export const PARK = { lat: 52.4862, lng: -1.8904 };
 export const GRUFFALO = { isbn: '9780333710937', title: 'The Gruffalo', category: 'pictureBook' };
@@ -43,6 +44,8 @@ export async function joinFamily(
     ask: (book, child = family.child) =>
       call('POST', '/loans', { bookId: book.id, borrowerChildId: child.id }),
     move: (loan, to, proof) => call('POST', `/loans/${loan.id}/transition`, { to, ...proof }),
+    say: (loan, presetCode, carried) =>
+      call('POST', `/loans/${loan.id}/messages`, { presetCode, ...carried }),
     bookNow: async (book) => (await family.get('/books')).books.find(({ id }) => id === book.id),
   });
   if (home) await succeeded(call('PUT', '/home', home));
@@ -54,6 +57,11 @@ export const twoNeighbours = async (world) => ({
   lender: await joinFamily(world, { name: 'Maple House' }),
   borrower: await joinFamily(world, { name: 'The Blue Door', east: 800 }),
 });
+
+export async function neighboursFor(t, options) {
+  const world = await worldFor(t, options);
+  return { world, ...(await twoNeighbours(world)) };
+}
 
 const ROUTES_TO = {
   draft: [],
