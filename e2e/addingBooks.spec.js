@@ -87,6 +87,7 @@ test('with location refused the home is placed by hand', async ({ world, newPhon
     .button('Your home’s block')
     .dragTo(map, { targetPosition: { x: 300, y: 60 }, steps: 5 });
   await phone.tap('Save home');
+  await phone.choosePin();
   await phone.isOn('Books nearby');
 
   const [{ homeLat: lat, homeLng: lng }] = (await everyRow(world.ctx.db)).familyPrivate;

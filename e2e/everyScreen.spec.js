@@ -7,6 +7,8 @@ import {
   twoNeighbours,
 } from '../backend/tests/support/families.js';
 import { STAND_IN_BOOKS } from '../backend/services/standInCatalogue.js';
+import { stepFrom } from '../rules/distance.js';
+import { DAY } from '../rules/time.js';
 import { expect, test } from './support/fixtures.js';
 
 const SIZES = { dark: { width: 390, height: 844 }, light: { width: 320, height: 640 } };
@@ -94,9 +96,18 @@ for (const scheme of Object.keys(SIZES)) {
     await phone.enterKey(key);
     await check('home-setup', 'exact address is never sent');
     await phone.tap('Save home');
+    await check('pin-setup', 'Choose a parent PIN');
+    await phone.choosePin('2580');
     await check('map-empty', 'No neighbours sharing yet');
     await phone.goTo('My Shelf');
     await check('shelf-empty', 'Your shelf is empty');
+    await phone.goTo('Family');
+    await check('pin-gate', 'For grown-ups');
+    await phone.tap('Enter PIN');
+    await phone.pressPin('111122');
+    await check('pin-prompt', 'That is not the PIN');
+    await phone.tap('Forgot PIN');
+    await check('pin-forgotten', 'Enter your family key');
   });
 
   test(`the lending screens pass axe and fit, ${scheme}`, async ({ world, newPhone }) => {
@@ -106,14 +117,16 @@ for (const scheme of Object.keys(SIZES)) {
     for (const n of [4, 9, 15]) await lender.shelve(books[n]);
     for (const n of [1, 17]) await borrower.shelve(books[n]);
     await third.shelve(books[6]);
-    await loanIn('accepted', { lender, borrower }, books[2]);
+    const { loan } = await loanIn('accepted', { lender, borrower }, books[2]);
+    await lender.say(loan, 'meetAt', { at: new Date(world.now + 2 * DAY).toISOString() });
+    await lender.say(loan, 'meetHere', { point: stepFrom(PARK, { east: 400 }) });
+    await borrower.say(loan, 'thatWorks');
     await loanIn('draft', { lender, borrower }, NO_ISBN);
     await loanIn('requested', { lender: borrower, borrower: third }, books[13]);
     await loanIn('handedOver', { lender: borrower, borrower: lender }, books[7]);
 
     const phone = await phoneIn(scheme, newPhone);
-    const { page, check } = phone;
-    const open = (name) => page.getByRole('button', { name }).click();
+    const { open, check } = phone;
     await phone.signIn(borrower);
     await check('map', '2 families within 2 km');
     await phone.tap('Show as a list');
@@ -126,6 +139,9 @@ for (const scheme of Object.keys(SIZES)) {
     await check('add-child', 'Save child');
     await phone.openApp('shelf');
     await check('shelf', 'Matilda');
+    await open(/^Matilda/);
+    await check('edit-book', 'Delete book');
+    await phone.tap('Back');
     await phone.goTo('Requests');
     await check('incoming', 'would like to borrow');
     await phone.tap('Decline');
@@ -134,7 +150,15 @@ for (const scheme of Object.keys(SIZES)) {
     await phone.goTo('Outgoing');
     await check('outgoing', 'Waiting for a grown-up');
     await open(/^The Gruffalo/);
-    await check('loan', 'Timeline');
+    await check('loan', 'Meeting for the handover');
+    await phone.tap('Suggest a time');
+    await check('meeting-time', 'Choose a time');
+    await phone.tap('Close');
+    await phone.tap('Meet here');
+    await check('meeting-place', 'Tap a public place');
+    await phone.tap('Close');
+    await phone.text('Timeline').scrollIntoViewIfNeeded();
+    await check('messages', 'On my way');
     await phone.tap('Scan at handover');
     await phone.holdUp(books[0].isbn);
     await check('handover', 'This is not the requested book');

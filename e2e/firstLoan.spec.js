@@ -22,6 +22,7 @@ test('two families go from the portal to a returned book', async ({ world, newPh
       await phone.enterKey(key);
       await phone.sees('exact address is never sent');
       await phone.tap('Save home');
+      await phone.choosePin();
       await phone.sees(phone === lender ? 'No neighbours sharing yet' : '1 family within 2 km');
     });
   }
@@ -59,7 +60,6 @@ test('two families go from the portal to a returned book', async ({ world, newPh
   });
 
   await test.step('the borrower scans a wrong book, then the right one', async () => {
-    await borrower.tap('Refresh');
     await borrower.tap('Scan at handover');
     await borrower.holdUp(MATILDA.isbn);
     await borrower.sees('This is not the requested book');

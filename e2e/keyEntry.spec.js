@@ -88,7 +88,6 @@ test('with the server unreachable it offers a retry and stores nothing', async (
   const { key } = await world.register();
   const phone = await newPhone();
   await phone.openApp();
-  await phone.page.waitForLoadState('networkidle');
   await phone.context.setOffline(true);
   await phone.enterKey(key);
   await phone.sees('Can’t reach the server');

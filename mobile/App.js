@@ -1,14 +1,19 @@
+import Ionicons from '@expo/vector-icons/Ionicons';
+import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
 import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import Toasts from './src/components/Toasts';
 import { ConfirmProvider } from './src/context/confirm';
+import { GrownUpProvider } from './src/context/grownUp';
 import AppNavigation from './src/navigation/AppNavigation';
 import { createStore } from './src/store';
 import { connectToDevice } from './src/store/connectToDevice';
 
 export default function App() {
+  // Left to themselves, the icons would load their font and not handle its failure.
+  useFonts(Ionicons.font);
   const [store] = useState(createStore);
   useEffect(() => connectToDevice(store), [store]);
 
@@ -17,7 +22,9 @@ export default function App() {
       <SafeAreaProvider>
         <Provider store={store}>
           <ConfirmProvider>
-            <AppNavigation />
+            <GrownUpProvider>
+              <AppNavigation />
+            </GrownUpProvider>
           </ConfirmProvider>
           <Toasts />
         </Provider>

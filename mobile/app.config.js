@@ -46,7 +46,7 @@ module.exports = {
         motionUsagePermission: false,
       },
     ],
-    'expo-notifications',
+    ['expo-notifications', { defaultChannel: 'loans' }],
     ['expo-secure-store', { faceIDPermission: false }],
     ['react-native-maps', { androidGoogleMapsApiKey }],
   ],

@@ -14,6 +14,7 @@ export const ALLOWANCES = {
   codesPerRecipientDay: { most: 10, span: DAY },
   codesPerAddress: { most: 30, span: HOUR },
   messagesPerLoan: { most: 30, span: DAY },
+  requestRemindersPerPair: { most: 20, span: DAY },
   homeChanges: { most: 5, span: 30 * DAY },
 };
 

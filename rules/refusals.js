@@ -46,8 +46,7 @@ const BY_STATUS = {
     bookTaken: 'This book is reserved or on loan just now.',
     alreadyAsked: 'This child has already asked for this book.',
     tooManyLoans: `A child can have ${LIMITS.openLoansPerChild} open loans at a time. Return or cancel one first.`,
-    loanMovedOn:
-      'That step is not possible at this stage of the loan. It may have changed meanwhile.',
+    loanMovedOn: 'The loan has changed, or is not yet ready for that step.',
     notYourStep: 'The other family takes this step.',
     scanNeeded: 'Scan the barcode or type the ISBN to confirm this book.',
     wrongBook: 'This is not the requested book',

@@ -11,6 +11,7 @@ import {
 } from '../models/reminders.js';
 import { findSettings } from '../models/settings.js';
 import { pushToFamily } from './push.js';
+import { bucketsFor, trySpending } from './throttle.js';
 
 const FIRST_RETRY = 5 * MINUTE;
 const MOST_TRIES = 10;
@@ -46,9 +47,19 @@ export async function sendDueReminders(ctx) {
   }
 }
 
+/** Otherwise a neighbour could ring a family's phones without end, by asking and cancelling. */
+async function isPestering(ctx, { state, borrowerFamilyId, lenderFamilyId }) {
+  if (state !== 'requested') return false;
+  const { retryAfterSeconds } = await trySpending(
+    ctx,
+    bucketsFor(ctx, { requestRemindersPerPair: [borrowerFamilyId, lenderFamilyId] }),
+  );
+  return Boolean(retryAfterSeconds);
+}
+
 /** Saved in the loan's own transaction, so that reminders and the loan cannot disagree. */
 export async function planReminders(ctx, loan) {
-  const reminders = remindersFor(loan);
+  const reminders = (await isPestering(ctx, loan)) ? [] : remindersFor(loan);
   await replaceReminders(ctx.db, loan.id, reminders);
   if (reminders.some(({ sendAt }) => sendAt <= ctx.clock())) ctx.afterCommit(sendDueReminders);
 }

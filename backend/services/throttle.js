@@ -24,24 +24,31 @@ export async function secondsToWait({ db, clock }, buckets) {
   return secondsUntil(Math.max(...reopenings), now);
 }
 
-/** Counts one attempt in every bucket, or in none if any is full. Gives the attempt's id. */
+/** In a transaction: counts an attempt in every bucket and gives its `id`, or gives `retryAfterSeconds`. */
+export async function trySpending(ctx, buckets) {
+  const expiryOf = (bucket) => ctx.clock() + relevantFor(bucket.allowance);
+  // Locked in one order everywhere, so that two attempts cannot deadlock.
+  for (const bucket of buckets.toSorted((a, b) => (a.id < b.id ? -1 : 1))) {
+    await openBucket(ctx.db, bucket.id, expiryOf(bucket));
+  }
+
+  const retryAfterSeconds = await secondsToWait(ctx, buckets);
+  if (retryAfterSeconds) return { retryAfterSeconds };
+
+  const attempt = { id: randomUUID(), madeAt: ctx.clock() };
+  await insertAttempts(
+    ctx.db,
+    buckets.map((bucket) => ({ ...attempt, bucketId: bucket.id, expiresAt: expiryOf(bucket) })),
+  );
+  return attempt;
+}
+
+/** Gives the attempt's id, or refuses and leaves nothing stored if any bucket is full. */
 export const spendAttempt = (outer, buckets, refusalCode) =>
   inTransaction(outer, async (ctx) => {
-    const expiryOf = (bucket) => ctx.clock() + relevantFor(bucket.allowance);
-    // Locked in one order everywhere, so that two attempts cannot deadlock.
-    for (const bucket of buckets.toSorted((a, b) => (a.id < b.id ? -1 : 1))) {
-      await openBucket(ctx.db, bucket.id, expiryOf(bucket));
-    }
-
-    const retryAfterSeconds = await secondsToWait(ctx, buckets);
+    const { id, retryAfterSeconds } = await trySpending(ctx, buckets);
     if (retryAfterSeconds) throw new Refusal(refusalCode, { retryAfterSeconds });
-
-    const attempt = { id: randomUUID(), madeAt: ctx.clock() };
-    await insertAttempts(
-      ctx.db,
-      buckets.map((bucket) => ({ ...attempt, bucketId: bucket.id, expiresAt: expiryOf(bucket) })),
-    );
-    return attempt.id;
+    return id;
   });
 
 export const takeBackAttempt = ({ db }, buckets, attemptId) =>

@@ -84,6 +84,18 @@ test('reminders obey each family’s toggles, and stop at the return', async (t)
   assert.deepEqual(await mailAfter(families, 3 * DAY), [[], []]);
 });
 
+test('one neighbour sets off at most 20 request reminders a day', async (t) => {
+  const families = await neighboursFor(t);
+  const { world, lender, borrower } = families;
+  for (let n = 0; n < 22; n += 1) {
+    const { loan } = await loanIn('requested', families);
+    await world.ctx.settled();
+    await succeeded(borrower.move(loan, 'cancelled'));
+  }
+  assert.deepEqual(await mailAfter(families, 0), [Array(20).fill(REQUEST), []]);
+  assert.equal((await lender.get('/loans')).loans.length, 22);
+});
+
 test('a reminder waits out a mail outage', async (t) => {
   const families = await neighboursFor(t);
   families.world.mailbox.isRefusing = true;

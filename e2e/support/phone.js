@@ -9,6 +9,7 @@ export function handsOn(page, world) {
     field: (name) => page.getByRole('textbox', { name, exact: true }),
     text: (text) => page.getByText(text).filter({ visible: true }).first(),
     tap: (name) => phone.button(name).click(),
+    open: (name) => page.getByRole('button', { name }).click(),
     choose: (name) => page.getByRole('radio', { name, exact: true }).click(),
     goTo: (name) => page.getByRole('tab', { name }).click(),
     sees: (text) => expect(phone.text(text)).toBeVisible(),
@@ -22,9 +23,20 @@ export function handsOn(page, world) {
       await phone.tap('Submit');
     },
 
-    async signIn({ key }) {
+    async pressPin(pin) {
+      for (const digit of pin) await phone.tap(digit);
+    },
+
+    /** Answers the question that a phone asks when it first reaches the Map. */
+    async choosePin(pin) {
+      await (pin ? phone.pressPin(pin + pin) : phone.tap('Only adults use this phone'));
+      await expect(page.getByRole('dialog')).toBeHidden();
+    },
+
+    async signIn({ key }, pin) {
       await phone.openApp();
       await phone.enterKey(key);
+      await phone.choosePin(pin);
       await phone.isOn('Books nearby');
     },
 

@@ -3,7 +3,7 @@ import { joinFamily, loanIn, twoNeighbours } from './families.js';
 import { everyRow } from './storage.js';
 import { openWorld } from './world.js';
 
-const world = await openWorld({ now: Date.now() });
+const world = await openWorld({ now: Date.now(), env: JSON.parse(process.argv[2]) });
 
 const COMMANDS = {
   register: () => world.register(),

@@ -15,7 +15,7 @@ const client = create({ timeout: 15 * SECOND, validateStatus: null });
 
 /** `expects` names a field without which a reply is not ours. */
 export async function send({ token, expects, ...request }) {
-  const headers = token ? { Authorization: `Bearer ${token}` } : {};
+  const headers = { ...request.headers, ...(token && { Authorization: `Bearer ${token}` }) };
   const { status, data } = await client({ ...request, headers, baseURL: serverUrl() }).catch(
     () => ({}),
   );

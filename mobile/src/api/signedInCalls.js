@@ -26,9 +26,10 @@ const renew = (expired) =>
     return renewed;
   });
 
-export async function sendSignedIn(request) {
+/** With `familyId`, the call is made for that family or not at all. */
+export async function sendSignedIn({ familyId, ...request }) {
   let signIn = await readSignIn();
-  if (!signIn) throw signedOut();
+  if (!signIn || (familyId && familyId !== signIn.family.id)) throw signedOut();
   const attempt = () => send({ ...request, token: signIn.accessToken });
 
   try {

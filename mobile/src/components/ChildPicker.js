@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet } from 'react-native';
+import { useGrownUp } from '../context/grownUp';
 import { say } from '../i18n';
 import { useFamilyQuery } from '../store/server';
 import Button from './Button';
@@ -12,6 +13,7 @@ export const soleChildId = (family) => (family?.children.length === 1 ? family.c
 
 export default function ChildPicker({ label, value, onChange, problem }) {
   const { data, error } = useFamilyQuery();
+  const isGrownUp = useGrownUp();
   const [isAdding, setIsAdding] = useState(false);
   const choices = data?.children.map((child) => ({ value: child.id, label: child.nickname })) ?? [];
 
@@ -25,7 +27,7 @@ export default function ChildPicker({ label, value, onChange, problem }) {
         icon="add-circle-outline"
         label={say('child.add')}
         style={styles.add}
-        onPress={() => setIsAdding(true)}
+        onPress={async () => setIsAdding(await isGrownUp())}
       />
       {isAdding && <ChildSheet onAdded={onChange} onClose={() => setIsAdding(false)} />}
     </Labelled>

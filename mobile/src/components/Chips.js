@@ -1,19 +1,22 @@
-import { View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { CORNER, SPACE } from '../theme';
 import { themedStyles } from '../theme/usePalette';
 import Control from './Control';
 import Words from './Words';
 
-const AS_CHOICES = { group: 'radiogroup', item: 'radio', state: 'aria-checked' };
-const AS_SEGMENTS = { group: 'tablist', item: 'tab', state: 'aria-selected' };
+const KINDS = {
+  choice: { group: 'radiogroup', item: 'radio', state: 'aria-checked' },
+  segments: { group: 'tablist', item: 'tab', state: 'aria-selected' },
+  actions: { group: 'group', item: 'button' },
+};
 
-/** One choice among `choices` ({value, label}). As `segments` they share a row and switch views. */
-export default function Chips({ name, choices, value, onChange, segments }) {
+/** Pills for `choices` ({value, label}): one choice, segments that switch views, or actions. */
+export default function Chips({ name, kind = 'choice', choices, value, onChange, inOneRow }) {
   const styles = useStyles();
-  const roles = segments ? AS_SEGMENTS : AS_CHOICES;
+  const roles = KINDS[kind];
 
-  return (
-    <View role={roles.group} aria-label={name} style={styles.group}>
+  const chips = (
+    <View role={roles.group} aria-label={name} style={[styles.group, !inOneRow && styles.wrapping]}>
       {choices.map((choice) => {
         const isChosen = choice.value === value;
         return (
@@ -21,11 +24,16 @@ export default function Chips({ name, choices, value, onChange, segments }) {
             key={choice.value}
             name={choice.label}
             role={roles.item}
-            {...{ [roles.state]: isChosen }}
+            {...(roles.state && { [roles.state]: isChosen })}
             onPress={() => onChange(choice.value)}
-            style={[styles.chip, segments && styles.segment, isChosen && styles.chosen]}
+            style={[styles.chip, styles[kind], isChosen && styles.chosen]}
           >
-            <Words kind="strong" centred colour="supporting" tone={isChosen && 'accent'}>
+            <Words
+              kind="strong"
+              centred
+              colour={kind === 'actions' ? 'accent' : 'supporting'}
+              tone={isChosen && 'accent'}
+            >
               {choice.label}
             </Words>
           </Control>
@@ -33,10 +41,12 @@ export default function Chips({ name, choices, value, onChange, segments }) {
       })}
     </View>
   );
+  return inOneRow ? <ScrollView horizontal>{chips}</ScrollView> : chips;
 }
 
 const useStyles = themedStyles((palette) => ({
-  group: { flexDirection: 'row', flexWrap: 'wrap', gap: SPACE.sm },
+  group: { flexDirection: 'row', gap: SPACE.sm },
+  wrapping: { flexWrap: 'wrap' },
   chip: {
     maxWidth: '100%',
     paddingHorizontal: SPACE.lg,
@@ -45,6 +55,7 @@ const useStyles = themedStyles((palette) => ({
     borderColor: palette.hairline,
     backgroundColor: palette.card,
   },
-  segment: { flexGrow: 1 },
+  segments: { flexGrow: 1 },
+  actions: { paddingHorizontal: SPACE.md, borderColor: palette.outline },
   chosen: { borderColor: palette.accent, backgroundColor: palette.chosen },
 }));

@@ -1,56 +1,53 @@
 import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch } from 'react-redux';
 import { useConfirm } from '../context/confirm';
-import { say } from '../i18n';
-import { useMoveLoanMutation } from '../store/server';
+import { useGrownUp } from '../context/grownUp';
+import { moveLoan } from '../store/outbox';
 import { SPACE } from '../theme';
-import { backwardStep, forwardStep } from '../utils/loanSteps';
+import { backingOutWording, backwardStep, forwardStep } from '../utils/loanSteps';
 import Button from './Button';
 import { announceProblem } from './Toasts';
 
 /** The buttons for whatever the server says that this family may do next. */
 export default function LoanActions({ loan }) {
+  const dispatch = useDispatch();
   const navigation = useNavigation();
   const confirm = useConfirm();
-  const [moveLoan, { isLoading, originalArgs }] = useMoveLoanMutation();
+  const isGrownUp = useGrownUp();
+  const [taking, setTaking] = useState(null);
   const forward = forwardStep(loan);
   const backward = backwardStep(loan);
   if (!forward && !backward) return null;
 
-  async function move({ to }) {
-    const { error } = await moveLoan({ id: loan.id, to });
-    if (error) announceProblem(error.message);
+  async function take({ to, kind, scans }) {
+    // The book in front of the camera is its own proof. Every other step needs a parent.
+    if (scans) return navigation.navigate('LoanScan', { loanId: loan.id });
+    if (!(await isGrownUp())) return;
+    if (kind && !(await confirm(backingOutWording(kind, loan)))) return;
+
+    setTaking(to);
+    const { refusal } = await dispatch(moveLoan(loan, { to }));
+    setTaking(null);
+    if (refusal) announceProblem(refusal);
   }
 
-  async function backOut() {
-    const agreed = await confirm({
-      title: say(`confirm.${backward.kind}`),
-      consequence: say('confirm.loanEnds', { title: loan.title }),
-      yes: say(`confirm.${backward.kind}.yes`),
-      no: say('confirm.keepLoan'),
-    });
-    if (agreed) await move(backward);
-  }
-
-  const stateOf = (step) => ({
+  const buttonFor = (step) => ({
     label: step.label,
-    disabled: isLoading,
-    busy: isLoading && originalArgs.to === step.to,
+    disabled: Boolean(taking),
+    busy: taking === step.to,
+    onPress: () => take(step),
   });
 
   return (
     <View style={styles.buttons}>
-      {backward && (
-        <Button kind="outline" style={styles.narrow} onPress={backOut} {...stateOf(backward)} />
-      )}
+      {backward && <Button kind="outline" style={styles.narrow} {...buttonFor(backward)} />}
       {forward && (
         <Button
           icon={forward.scans ? 'barcode-outline' : 'checkmark'}
           style={styles.wide}
-          onPress={() =>
-            forward.scans ? navigation.navigate('LoanScan', { loanId: loan.id }) : move(forward)
-          }
-          {...stateOf(forward)}
+          {...buttonFor(forward)}
         />
       )}
     </View>

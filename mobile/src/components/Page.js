@@ -3,25 +3,12 @@ import { useNavigation } from '@react-navigation/native';
 import { useContext } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useSelector } from 'react-redux';
 import { say } from '../i18n';
 import { COLUMN, ROW, SPACE } from '../theme';
 import { themedStyles } from '../theme/usePalette';
+import { ConflictBanner, ConnectionBanner, OverdueBanner } from './Banners';
 import IconButton from './IconButton';
 import Words from './Words';
-
-function Banner({ query }) {
-  const styles = useStyles();
-  const isOnline = useSelector((state) => state.server.config.online);
-  const isStale = query?.currentData && query.error;
-  if (isOnline && !isStale) return null;
-
-  return (
-    <Words role="status" kind="badge" tone="warning" centred style={styles.banner}>
-      {say(isOnline ? 'banner.stale' : 'banner.offline')}
-    </Words>
-  );
-}
 
 /** A screen's frame. `query` is what it shows, so that the banner can say when that is out of date. */
 export default function Page({ title, subtitle, action, query, children }) {
@@ -46,7 +33,9 @@ export default function Page({ title, subtitle, action, query, children }) {
         </View>
         {action && <IconButton {...action} />}
       </View>
-      <Banner query={query} />
+      <ConnectionBanner query={query} />
+      {isTab && <OverdueBanner />}
+      <ConflictBanner />
       {children}
     </KeyboardAvoidingView>
   );
@@ -56,9 +45,4 @@ const useStyles = themedStyles((palette) => ({
   page: { flex: 1, backgroundColor: palette.page },
   header: { ...ROW, ...COLUMN, minHeight: 64, padding: SPACE.sm },
   titles: { flex: 1, paddingHorizontal: SPACE.sm },
-  banner: {
-    padding: SPACE.sm,
-    marginBottom: SPACE.sm,
-    backgroundColor: palette.tones.warning.tint,
-  },
 }));

@@ -1,7 +1,7 @@
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { say } from '../i18n';
-import { COLUMN, CORNER, ROW, SPACE } from '../theme';
+import { COLUMN, CORNER, ROW, SPACE, TOUCH } from '../theme';
 import { themedStyles } from '../theme/usePalette';
 import IconButton from './IconButton';
 import Veil from './Veil';
@@ -21,11 +21,11 @@ export default function Sheet({ title, onClose, children }) {
     >
       <View style={[styles.sheet, { paddingBottom: bottom + SPACE.xl }]}>
         <View style={styles.handle} />
-        <View style={ROW}>
+        <View style={styles.heading}>
           <Words kind="heading" style={styles.title}>
             {title}
           </Words>
-          <IconButton icon="close" name={say('common.close')} onPress={onClose} />
+          {onClose && <IconButton icon="close" name={say('common.close')} onPress={onClose} />}
         </View>
         {children}
       </View>
@@ -53,5 +53,6 @@ const useStyles = themedStyles((palette) => ({
     borderRadius: 2,
     backgroundColor: palette.outline,
   },
+  heading: { ...ROW, minHeight: TOUCH },
   title: { flex: 1 },
 }));

@@ -2,7 +2,7 @@ import { KeyboardAvoidingView, Modal, ScrollView } from 'react-native';
 import { themedStyles } from '../theme/usePalette';
 
 /** The dark layer under a sheet or dialog. Its content scrolls clear of the keyboard. */
-export default function Veil({ name, onClose, animationType, style, children }) {
+export default function Veil({ name, onClose = () => {}, animationType, style, children }) {
   const styles = useStyles();
   return (
     <Modal

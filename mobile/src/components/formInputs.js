@@ -18,10 +18,10 @@ export function TextBox({ onChange, ...field }) {
   return <Field onChangeText={onChange} {...field} />;
 }
 
-export function Choice({ label, problem, choices, value, onChange }) {
+export function Choice({ label, problem, choices, value, onChange, inOneRow }) {
   return (
     <Labelled label={label} problem={problem}>
-      <Chips name={label} choices={choices} value={value} onChange={onChange} />
+      <Chips name={label} choices={choices} value={value} onChange={onChange} inOneRow={inOneRow} />
     </Labelled>
   );
 }

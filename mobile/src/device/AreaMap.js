@@ -25,9 +25,9 @@ const regionOf = ({ centre, metresAcross }) => ({
 
 /**
  * The map moves whenever `view` ({centre, metresAcross}) is a new object. `range` is a circle,
- * `pins` are neighbours, and `block` is a home being placed, which `onPick` moves.
+ * `pins` are neighbours, and `spot` ({centre, name, corners?}) is one marked place, which `onPick` moves.
  */
-export default function AreaMap({ name, view, range, pins = [], onPinPress, block, onPick }) {
+export default function AreaMap({ name, view, range, pins = [], onPinPress, spot, onPick }) {
   const palette = usePalette();
   const styles = useStyles();
   const map = useRef(null);
@@ -64,11 +64,12 @@ export default function AreaMap({ name, view, range, pins = [], onPinPress, bloc
           </View>
         </Marker>
       ))}
-      {block && <Polygon coordinates={block.corners.map(toNative)} {...shade} />}
-      {block && (
+      {spot?.corners && <Polygon coordinates={spot.corners.map(toNative)} {...shade} />}
+      {spot && (
         <Marker
-          draggable
-          coordinate={toNative(block.centre)}
+          draggable={Boolean(onPick)}
+          accessibilityLabel={spot.name}
+          coordinate={toNative(spot.centre)}
           pinColor={palette.brand}
           onDragEnd={pick}
         />

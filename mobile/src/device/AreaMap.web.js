@@ -1,6 +1,5 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
-import { say } from '../i18n';
 import { TOUCH } from '../theme';
 import { usePalette } from '../theme/usePalette';
 import 'leaflet/dist/leaflet.css';
@@ -43,10 +42,11 @@ const beside = (centre, { lat, lng }) => ({
 });
 
 /** The web twin of AreaMap.js, which describes the properties. */
-export default function AreaMap({ name, view, range, pins, onPinPress, block, onPick }) {
+export default function AreaMap({ name, view, range, pins, onPinPress, spot, onPick }) {
   const palette = usePalette();
   const element = useRef(null);
   const [map, setMap] = useState(null);
+  const isMovable = Boolean(onPick);
   const pick = useEffectEvent((point) => onPick?.(point.wrap()));
   const pressPin = useEffectEvent((id) => onPinPress(id));
 
@@ -84,14 +84,14 @@ export default function AreaMap({ name, view, range, pins, onPinPress, block, on
   }, [map, range, pins]);
 
   useEffect(() => {
-    if (!map || !block) return undefined;
-    const home = markerAt(block.centre, { badge: '⌂', name: say('home.pin'), draggable: true });
-    home.on('dragend', () => pick(home.getLatLng()));
-    return draw(map, [
-      L.polygon(block.corners, { className: 'area-shade', interactive: false }),
-      home,
-    ]);
-  }, [map, block]);
+    if (!map || !spot) return undefined;
+    const marker = markerAt(spot.centre, { badge: '●', name: spot.name, draggable: isMovable });
+    marker.on('dragend', () => pick(marker.getLatLng()));
+    const shading = spot.corners
+      ? [L.polygon(spot.corners, { className: 'area-shade', interactive: false })]
+      : [];
+    return draw(map, [...shading, marker]);
+  }, [map, spot, isMovable]);
 
   const colours = ['card', 'hairline', 'grid', 'text', 'accent', 'brand', 'onAction', 'mapShade'];
   const variables = Object.fromEntries(colours.map((colour) => [`--${colour}`, palette[colour]]));

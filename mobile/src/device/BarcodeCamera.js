@@ -8,7 +8,7 @@ const SETTINGS = {
   qr: { barcodeTypes: ['qr'] },
 };
 
-export default function BarcodeCamera({ kind, onRead, onFail }) {
+export default function BarcodeCamera({ kind, isLit, onRead, onFail }) {
   // On the web, expo-camera keeps the first handler that it is given.
   const latest = useRef(onRead);
   useEffect(() => {
@@ -19,6 +19,7 @@ export default function BarcodeCamera({ kind, onRead, onFail }) {
     <CameraView
       style={StyleSheet.absoluteFill}
       facing="back"
+      enableTorch={isLit}
       barcodeScannerSettings={SETTINGS[kind]}
       onBarcodeScanned={({ data }) => latest.current(data)}
       onMountError={onFail}

@@ -7,7 +7,7 @@ export function useServerForm({ schema, defaultValues, send, onSaved }) {
 
   const submit = form.handleSubmit(async (values) => {
     const { data, error } = await send(values);
-    if (!error) return onSaved(data);
+    if (!error) return data && onSaved(data);
     return form.setError(error.field in defaultValues ? error.field : 'root', {
       message: error.message,
     });

@@ -4,11 +4,13 @@ import { StatusBar } from 'expo-status-bar';
 import { Platform } from 'react-native';
 import { useSelector } from 'react-redux';
 import EntryPage from '../components/EntryPage';
+import PinSetup from '../components/PinSetup';
 import { setupFault } from '../device/server';
 import { say } from '../i18n';
 import BookDetailScreen from '../screens/BookDetailScreen';
 import BookFormScreen from '../screens/BookFormScreen';
 import BookListScreen from '../screens/BookListScreen';
+import EditBookScreen from '../screens/EditBookScreen';
 import HomeSetupScreen from '../screens/HomeSetupScreen';
 import KeyEntryScreen from '../screens/KeyEntryScreen';
 import LoanDetailScreen from '../screens/LoanDetailScreen';
@@ -28,6 +30,7 @@ const STAGES = {
     BookList: BookListScreen,
     BookDetail: BookDetailScreen,
     BookForm: BookFormScreen,
+    EditBook: EditBookScreen,
     LoanDetail: LoanDetailScreen,
     LoanScan: LoanScanScreen,
     Settings: PreferencesScreen,
@@ -55,6 +58,7 @@ const LINKING = {
       BookList: 'neighbours/:familyId',
       BookDetail: 'neighbours/:familyId/:bookId',
       BookForm: 'add',
+      EditBook: 'books/:bookId',
       LoanDetail: 'loans/:loanId',
       LoanScan: 'loans/:loanId/scan',
       Settings: 'settings',
@@ -75,6 +79,7 @@ function navigationLook({ scheme, page }) {
 export default function AppNavigation() {
   const palette = usePalette();
   const { isKnown, family } = useSelector((state) => state.session);
+  const pinKind = useSelector((state) => state.parentPin.kind);
   const stage = stageOf(family);
   const fault = setupFault();
 
@@ -95,6 +100,7 @@ export default function AppNavigation() {
           ))}
         </Screens.Group>
       </Screens.Navigator>
+      {stage === 'atHome' && pinKind === 'unset' && <PinSetup />}
     </NavigationContainer>
   );
 }

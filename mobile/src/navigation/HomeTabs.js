@@ -1,4 +1,6 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
+import { useReminders } from '../hooks/useReminders';
+import { useStayingInStep } from '../hooks/useStayingInStep';
 import HouseholdScreen from '../screens/HouseholdScreen';
 import MapScreen from '../screens/MapScreen';
 import MyShelfScreen from '../screens/MyShelfScreen';
@@ -9,6 +11,9 @@ import FloatingTabs from './FloatingTabs';
 const Tabs = createBottomTabNavigator();
 
 export default function HomeTabs() {
+  useStayingInStep();
+  useReminders();
+
   return (
     <Tabs.Navigator
       screenOptions={{ headerShown: false }}

@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { useDispatch, useSelector } from 'react-redux';
 import { refusalToBorrow } from '@books/rules/loans';
 import { REFUSALS } from '@books/rules/refusals';
 import { statusPillFor } from '../components/BookRow';
@@ -18,12 +19,8 @@ import Tile from '../components/Tile';
 import Words from '../components/Words';
 import { useFresh } from '../hooks/useFresh';
 import { say } from '../i18n';
-import {
-  useAskToBorrowMutation,
-  useFamilyQuery,
-  useLoansQuery,
-  useNeighbourShelfQuery,
-} from '../store/server';
+import { askToBorrow } from '../store/outbox';
+import { useFamilyQuery, useLoansQuery, useNeighbourShelfQuery } from '../store/server';
 import { CENTRED, SPACE } from '../theme';
 import { joinFacts, showDistance, showSeries } from '../utils/format';
 
@@ -64,19 +61,26 @@ function About({ book, family }) {
 function Borrow({ book, query, onAsked, children }) {
   const family = useFamilyQuery().data;
   const loans = useLoansQuery().data?.loans ?? [];
-  const [askToBorrow, asking] = useAskToBorrowMutation();
+  const dispatch = useDispatch();
+  const unsent = useSelector((state) => state.outbox.waiting).map(({ loanId, data }) => ({
+    ...data,
+    state: loanId ? null : 'draft',
+  }));
+  const [asking, setAsking] = useState({});
   const [picked, setPicked] = useState('');
   const borrowerChildId = picked || soleChildId(family);
 
   const refusal = refusalToBorrow(
     book,
-    loans.filter((loan) => loan.borrowerChildId === borrowerChildId),
+    [...loans, ...unsent].filter((loan) => loan.borrowerChildId === borrowerChildId),
   );
   const whyNot = REFUSALS[refusal]?.sentence ?? (!borrowerChildId && say('borrow.chooseChild'));
 
   async function ask() {
-    const { error } = await askToBorrow({ bookId: book.id, borrowerChildId });
-    if (!error) onAsked();
+    setAsking({ isBusy: true });
+    const outcome = await dispatch(askToBorrow(book, borrowerChildId));
+    setAsking(outcome);
+    if (!outcome.refusal) onAsked();
   }
 
   return (
@@ -84,15 +88,15 @@ function Borrow({ book, query, onAsked, children }) {
       query={query}
       action={
         <>
-          <Notice text={!whyNot && asking.error?.message} />
+          <Notice text={!whyNot && asking.refusal} />
           <Button
             label={say('borrow.request')}
             disabled={Boolean(whyNot)}
-            busy={asking.isLoading}
+            busy={asking.isBusy}
             onPress={ask}
           />
           <Words kind="small" colour="supporting" centred>
-            {whyNot || say('borrow.grownUpFirst')}
+            {(!asking.isBusy && whyNot) || say('borrow.grownUpFirst')}
           </Words>
         </>
       }

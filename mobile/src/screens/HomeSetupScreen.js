@@ -31,7 +31,7 @@ export default function HomeSetupScreen({ navigation }) {
   // Only the block is kept, so the doorstep itself is never shown, stored or sent.
   const place = useCallback((point, { showIt }) => {
     const around = blockAround(point);
-    setBlock(around);
+    setBlock({ ...around, name: say('home.pin') });
     setProblem(null);
     if (showIt) setView({ centre: around.centre, metresAcross: STREET_METRES });
   }, []);
@@ -89,7 +89,7 @@ export default function HomeSetupScreen({ navigation }) {
         <Words colour="supporting">{say('home.lead')}</Words>
         {canDrawMap() && (
           <View style={styles.map}>
-            <AreaMap name={say('home.map')} view={view} block={block} onPick={pick} />
+            <AreaMap name={say('home.map')} view={view} spot={block} onPick={pick} />
           </View>
         )}
         {block && <Notice tone="success" icon="shield-checkmark" text={say('home.placed')} />}

@@ -3,6 +3,7 @@ import { useSelector } from 'react-redux';
 import Button from '../components/Button';
 import ChildSheet from '../components/ChildSheet';
 import Group from '../components/Group';
+import GrownUpsOnly from '../components/GrownUpsOnly';
 import ListRow from '../components/ListRow';
 import Loaded from '../components/Loaded';
 import Page from '../components/Page';
@@ -29,28 +30,30 @@ export default function HouseholdScreen({ navigation }) {
         onPress: () => navigation.navigate('Settings'),
       }}
     >
-      <Loaded query={query}>
-        {({ children }) => (
-          <PageScroll query={query}>
-            <Group label={say('family.children')}>
-              {children.map((child) => (
-                <ListRow
-                  key={child.id}
-                  picture={<Tile icon="happy" tone="accent" />}
-                  title={child.nickname}
-                  lines={[say('child.aged', { band: say(`age.${child.ageBand}`) })]}
+      <GrownUpsOnly>
+        <Loaded query={query}>
+          {({ children }) => (
+            <PageScroll query={query}>
+              <Group label={say('family.children')}>
+                {children.map((child) => (
+                  <ListRow
+                    key={child.id}
+                    picture={<Tile icon="happy" tone="accent" />}
+                    title={child.nickname}
+                    lines={[say('child.aged', { band: say(`age.${child.ageBand}`) })]}
+                  />
+                ))}
+                <Button
+                  kind="outline"
+                  icon="add"
+                  label={say('child.add')}
+                  onPress={() => setIsAdding(true)}
                 />
-              ))}
-              <Button
-                kind="outline"
-                icon="add"
-                label={say('child.add')}
-                onPress={() => setIsAdding(true)}
-              />
-            </Group>
-          </PageScroll>
-        )}
-      </Loaded>
+              </Group>
+            </PageScroll>
+          )}
+        </Loaded>
+      </GrownUpsOnly>
       {isAdding && <ChildSheet onClose={() => setIsAdding(false)} />}
     </Page>
   );

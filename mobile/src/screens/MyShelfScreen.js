@@ -27,9 +27,6 @@ const rowsFor = (children, books) =>
     }),
   );
 
-const drawRow = ({ item }) =>
-  item.label ? <GroupLabel>{item.label}</GroupLabel> : <BookRow book={item} />;
-
 export default function MyShelfScreen({ navigation }) {
   const query = useFresh(useShelfQuery());
   const family = useFresh(useFamilyQuery());
@@ -37,6 +34,12 @@ export default function MyShelfScreen({ navigation }) {
     () => rowsFor(family.data?.children ?? [], query.data?.books ?? []),
     [family.data, query.data],
   );
+  const drawRow = ({ item }) =>
+    item.label ? (
+      <GroupLabel>{item.label}</GroupLabel>
+    ) : (
+      <BookRow book={item} onPress={() => navigation.navigate('EditBook', { bookId: item.id })} />
+    );
   const onPress = () => navigation.navigate('Scan');
 
   return (

@@ -3,71 +3,102 @@ import { useDispatch, useSelector } from 'react-redux';
 import Button from '../components/Button';
 import Chips from '../components/Chips';
 import Group from '../components/Group';
+import GrownUpsOnly from '../components/GrownUpsOnly';
+import LendingSettings from '../components/LendingSettings';
 import ListRow from '../components/ListRow';
+import Loaded from '../components/Loaded';
 import Page from '../components/Page';
 import { PageScroll } from '../components/PageBody';
+import PinSetup from '../components/PinSetup';
 import Tile from '../components/Tile';
 import { announceProblem } from '../components/Toasts';
 import { useConfirm } from '../context/confirm';
 import { openPortal } from '../device/portal';
+import { useFresh } from '../hooks/useFresh';
 import { say } from '../i18n';
 import { APPEARANCES, chooseAppearance } from '../store/appearance';
+import { useSettingsQuery } from '../store/server';
 import { signOut } from '../store/session';
 import { choicesOf } from '../utils/format';
 
-/** The Settings screen. */
-export default function PreferencesScreen() {
+function SignOutButton() {
   const dispatch = useDispatch();
   const confirm = useConfirm();
-  const appearance = useSelector((state) => state.appearance);
+  const count = useSelector((state) => state.outbox.waiting.length);
   const [isLeaving, setIsLeaving] = useState(false);
 
   async function leave() {
-    const wording = {
-      title: say('signOut.title'),
-      consequence: say('signOut.text'),
-      yes: say('signOut.yes'),
-      no: say('signOut.no'),
-    };
-    if (!(await confirm(wording))) return;
+    const consequence = say(count ? 'signOut.unsent' : 'signOut.text', { count });
+    if (
+      !(await confirm({
+        title: say('signOut.title'),
+        consequence,
+        yes: say('signOut.yes'),
+        no: say('signOut.no'),
+      }))
+    )
+      return;
     setIsLeaving(true);
     await dispatch(signOut()).catch((error) => announceProblem(error.message));
     setIsLeaving(false);
   }
 
   return (
-    <Page title={say('settings.title')}>
-      <PageScroll>
-        <Group label={say('settings.appearance')}>
-          <Chips
-            name={say('settings.appearance')}
-            choices={choicesOf('appearance', APPEARANCES)}
-            value={appearance}
-            onChange={(choice) => dispatch(chooseAppearance(choice))}
-          />
-        </Group>
-        <Group label={say('settings.account')}>
-          <ListRow
-            picture={<Tile icon="key" tone="accent" />}
-            title={say('settings.portal')}
-            lines={[say('settings.portalText')]}
-            onPress={() => openPortal()}
-          />
-          <ListRow
-            picture={<Tile icon="shield-checkmark" tone="success" />}
-            title={say('settings.privacy')}
-            lines={[say('settings.privacyText')]}
-            onPress={() => openPortal('/privacy')}
-          />
-        </Group>
-        <Button
-          kind="outline"
-          icon="log-out-outline"
-          label={say('settings.signOut')}
-          busy={isLeaving}
-          onPress={leave}
-        />
-      </PageScroll>
+    <Button
+      kind="outline"
+      icon="log-out-outline"
+      label={say('settings.signOut')}
+      busy={isLeaving}
+      onPress={leave}
+    />
+  );
+}
+
+function AccountSettings() {
+  const hasPin = useSelector((state) => state.parentPin.kind === 'pin');
+  const [isChoosingPin, setIsChoosingPin] = useState(false);
+  const row = (name, icon, text = `${name}Text`) => ({
+    picture: <Tile icon={icon} tone="accent" />,
+    title: say(`settings.${name}`),
+    lines: [say(`settings.${text}`)],
+  });
+
+  return (
+    <Group label={say('settings.account')}>
+      <ListRow
+        {...row('pin', 'lock-closed', hasPin ? 'pinOn' : 'pinOff')}
+        onPress={() => setIsChoosingPin(true)}
+      />
+      <ListRow {...row('portal', 'key')} onPress={() => openPortal()} />
+      <ListRow {...row('privacy', 'shield-checkmark')} onPress={() => openPortal('/privacy')} />
+      {isChoosingPin && <PinSetup onClose={() => setIsChoosingPin(false)} />}
+    </Group>
+  );
+}
+
+/** The Settings screen. */
+export default function PreferencesScreen() {
+  const dispatch = useDispatch();
+  const query = useFresh(useSettingsQuery());
+  const appearance = useSelector((state) => state.appearance);
+
+  return (
+    <Page title={say('settings.title')} query={query}>
+      <GrownUpsOnly>
+        <PageScroll>
+          <Loaded query={query}>{(settings) => <LendingSettings settings={settings} />}</Loaded>
+          <Group label={say('settings.appearance')}>
+            <Chips
+              name={say('settings.appearance')}
+              choices={choicesOf('appearance', APPEARANCES)}
+              value={appearance}
+              onChange={(choice) => dispatch(chooseAppearance(choice))}
+            />
+          </Group>
+          <AccountSettings />
+          <SignOutButton />
+        </PageScroll>
+      </GrownUpsOnly>
     </Page>
   );
 }

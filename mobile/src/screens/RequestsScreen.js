@@ -1,6 +1,10 @@
 import { View } from 'react-native';
+import { useSelector } from 'react-redux';
+import Card from '../components/Card';
 import Chips from '../components/Chips';
+import Cover from '../components/Cover';
 import EmptyState from '../components/EmptyState';
+import ListRow from '../components/ListRow';
 import Loaded from '../components/Loaded';
 import LoanCard from '../components/LoanCard';
 import Page from '../components/Page';
@@ -9,14 +13,28 @@ import { useFresh } from '../hooks/useFresh';
 import { say } from '../i18n';
 import { useLoansQuery } from '../store/server';
 import { COLUMN, SPACE } from '../theme';
-import { byUrgency, needsAttention } from '../utils/loanSteps';
+import { byUrgency, needsAttention, waitingPill } from '../utils/loanSteps';
 
 const SIDES = {
   incoming: { role: 'lender', icon: 'mail-open', leadsTo: 'Scan' },
   outgoing: { role: 'borrower', icon: 'paper-plane', leadsTo: 'Map' },
 };
 
+function UnsentRequest({ request }) {
+  return (
+    <Card>
+      <ListRow
+        picture={<Cover book={request} />}
+        title={request.title}
+        lines={[say('outbox.saved')]}
+        pill={waitingPill()}
+      />
+    </Card>
+  );
+}
+
 export default function RequestsScreen({ navigation, route }) {
+  const unsent = useSelector((state) => state.outbox.waiting).filter((action) => !action.loanId);
   const query = useFresh(useLoansQuery());
   const side = route.params?.side === 'outgoing' ? 'outgoing' : 'incoming';
   const loansOn = (name) =>
@@ -29,14 +47,10 @@ export default function RequestsScreen({ navigation, route }) {
   });
 
   return (
-    <Page
-      title={say('requests.title')}
-      query={query}
-      action={{ icon: 'refresh', name: say('common.refresh'), onPress: query.refetch }}
-    >
+    <Page title={say('requests.title')} query={query}>
       <View style={[COLUMN, { paddingHorizontal: SPACE.lg, paddingBottom: SPACE.md }]}>
         <Chips
-          segments
+          kind="segments"
           name={say('requests.title')}
           choices={choices}
           value={side}
@@ -47,13 +61,17 @@ export default function RequestsScreen({ navigation, route }) {
         {() => (
           <PageList
             query={query}
-            data={loansOn(side).sort(byUrgency)}
-            renderItem={({ item: loan }) => (
-              <LoanCard
-                loan={loan}
-                onPress={() => navigation.navigate('LoanDetail', { loanId: loan.id })}
-              />
-            )}
+            data={[...(side === 'outgoing' ? unsent : []), ...loansOn(side).sort(byUrgency)]}
+            renderItem={({ item }) =>
+              item.id ? (
+                <LoanCard
+                  loan={item}
+                  onPress={() => navigation.navigate('LoanDetail', { loanId: item.id })}
+                />
+              ) : (
+                <UnsentRequest request={item} />
+              )
+            }
             ListEmptyComponent={
               <EmptyState
                 icon={SIDES[side].icon}

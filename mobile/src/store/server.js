@@ -1,5 +1,6 @@
 import { createApi } from '@reduxjs/toolkit/query/react';
 import { sendSignedIn } from '../api/signedInCalls';
+import { keepingRepliesOf, withKeptReply } from './kept';
 import { rememberFamily } from './session';
 
 const baseQuery = (request) =>
@@ -8,15 +9,22 @@ const baseQuery = (request) =>
     ({ code, message, field }) => ({ error: { code, message, field } }),
   );
 
-const reads = (build, tag, urlFor, options) =>
+const urlFor = (path, id) => path.replace(':id', encodeURIComponent(id));
+
+/** `expects` is a field of the reply, which tells it from a Wi-Fi sign-in page's. */
+const reads = (build, tag, path, expects, options) =>
   build.query({
-    query: (argument) => ({ url: urlFor(argument) }),
+    query: (id) => ({ url: urlFor(path, id), expects }),
     providesTags: [tag],
     ...options,
   });
 
-const writes = (build, invalidatesTags, query, options) =>
-  build.mutation({ query, invalidatesTags, ...options });
+const writes = (build, invalidatesTags, method, path, options) =>
+  build.mutation({
+    query: ({ id, ...data }) => ({ method, url: urlFor(path, id), data }),
+    invalidatesTags,
+    ...options,
+  });
 
 /** Options that keep the saved family in step with a reply. A failure is shown by the caller. */
 const remembering = (changesFrom) => ({
@@ -32,57 +40,80 @@ const LOAN_CHANGES = ['loans', 'shelf', 'neighbours'];
 export const server = createApi({
   reducerPath: 'server',
   baseQuery,
-  tagTypes: ['family', 'shelf', 'neighbours', 'loans'],
+  tagTypes: ['family', 'settings', ...LOAN_CHANGES],
   refetchOnReconnect: true,
   refetchOnFocus: true,
   endpoints: (build) => ({
     family: reads(
       build,
       'family',
-      () => '/family',
+      '/family',
+      'children',
       remembering(({ displayName, homeSet }) => ({ displayName, homeSet })),
     ),
-    map: reads(build, 'neighbours', () => '/map'),
-    neighbourShelf: reads(
-      build,
-      'neighbours',
-      (familyId) => `/families/${encodeURIComponent(familyId)}/books`,
-    ),
-    shelf: reads(build, 'shelf', () => '/books'),
-    loans: reads(build, 'loans', () => '/loans'),
-    loan: reads(build, 'loans', (id) => `/loans/${encodeURIComponent(id)}`),
-    catalogue: build.query({
-      query: (isbn) => ({ url: `/catalogue/${encodeURIComponent(isbn)}` }),
-    }),
+    settings: reads(build, 'settings', '/settings', 'loanDays'),
+    map: reads(build, 'neighbours', '/map', 'pins'),
+    neighbourShelf: reads(build, 'neighbours', '/families/:id/books', 'books'),
+    shelf: reads(build, 'shelf', '/books', 'books'),
+    loans: reads(build, 'loans', '/loans', 'loans'),
+    loan: reads(build, 'loans', '/loans/:id', 'events'),
+    catalogue: build.query({ query: (isbn) => ({ url: urlFor('/catalogue/:id', isbn) }) }),
 
     saveHome: writes(
       build,
-      ['neighbours'],
-      (data) => ({ method: 'PUT', url: '/home', data }),
+      ['neighbours', 'family'],
+      'PUT',
+      '/home',
       remembering(() => ({ homeSet: true })),
     ),
-    addChild: writes(build, ['family'], (data) => ({ method: 'POST', url: '/children', data })),
-    addBook: writes(build, ['shelf'], (data) => ({ method: 'POST', url: '/books', data })),
-    askToBorrow: writes(build, LOAN_CHANGES, (data) => ({ method: 'POST', url: '/loans', data })),
-    moveLoan: writes(build, LOAN_CHANGES, ({ id, ...data }) => ({
-      method: 'POST',
-      url: `/loans/${id}/transition`,
-      data,
-    })),
+    changeSettings: writes(build, ['settings', 'loans'], 'PATCH', '/settings'),
+    addChild: writes(build, ['family'], 'POST', '/children'),
+    addBook: writes(build, ['shelf'], 'POST', '/books'),
+    editBook: writes(build, ['shelf'], 'PATCH', '/books/:id'),
+    removeBook: writes(build, ['shelf'], 'DELETE', '/books/:id'),
+    sendPreset: writes(build, LOAN_CHANGES, 'POST', '/loans/:id/messages'),
   }),
 });
 
+/** Reloads whatever a loan can change. The `loan` itself, if known, shows at once. */
+export const loanArrived = (loan) => (dispatch) => {
+  const { updateQueryData, invalidateTags } = server.util;
+  if (loan) {
+    dispatch(updateQueryData('loan', loan.id, () => loan));
+    dispatch(
+      updateQueryData('loans', undefined, ({ loans }) => ({
+        loans: [loan, ...loans.filter(({ id }) => id !== loan.id)],
+      })),
+    );
+  }
+  dispatch(invalidateTags(LOAN_CHANGES));
+};
+
+/** Gives whether the server's pushes will reach this phone. */
+export const registerPushToken = (pushToken) => async () => {
+  await sendSignedIn({ method: 'PUT', url: '/device', data: { pushToken } });
+  return (await sendSignedIn({ url: '/device' })).reachedByPush;
+};
+
+const KEPT = ['family', 'settings', 'map', 'neighbourShelf', 'shelf', 'loans', 'loan'];
+
+export const keptReplies = keepingRepliesOf(KEPT.map((name) => server.endpoints[name]));
+
+export const useFamilyQuery = withKeptReply(server.endpoints.family);
+export const useSettingsQuery = withKeptReply(server.endpoints.settings);
+export const useMapQuery = withKeptReply(server.endpoints.map);
+export const useNeighbourShelfQuery = withKeptReply(server.endpoints.neighbourShelf);
+export const useShelfQuery = withKeptReply(server.endpoints.shelf);
+export const useLoansQuery = withKeptReply(server.endpoints.loans);
+export const useLoanQuery = withKeptReply(server.endpoints.loan);
+
 export const {
-  useFamilyQuery,
-  useMapQuery,
-  useNeighbourShelfQuery,
-  useShelfQuery,
-  useLoansQuery,
-  useLoanQuery,
   useCatalogueQuery,
   useSaveHomeMutation,
+  useChangeSettingsMutation,
   useAddChildMutation,
   useAddBookMutation,
-  useAskToBorrowMutation,
-  useMoveLoanMutation,
+  useEditBookMutation,
+  useRemoveBookMutation,
+  useSendPresetMutation,
 } = server;

@@ -1,4 +1,5 @@
 import { createSlice } from '@reduxjs/toolkit';
+import { wipeArea } from '../api/familyStorage';
 import { askLockSeconds, exchangeKey } from '../api/keyEntry';
 import { changeSignIn, replaceSignIn } from '../api/savedSignIn';
 import { sendSignedIn } from '../api/signedInCalls';
@@ -8,7 +9,7 @@ export const session = createSlice({
   name: 'session',
   initialState: { isKnown: false, family: null, reason: null },
   reducers: {
-    signInChanged: (_state, { payload }) => ({ isKnown: true, ...payload }),
+    signInChanged: (_state, { payload: { family, reason } }) => ({ isKnown: true, family, reason }),
   },
 });
 
@@ -31,4 +32,5 @@ export const signOut = () => async () => {
     (problem) => problem.code === 'signedOut',
   );
   await replaceSignIn(null, serverKnows ? null : 'leftOffline');
+  await wipeArea('outbox');
 };

@@ -8,6 +8,10 @@ const momentFormat = new Intl.DateTimeFormat(undefined, {
   minute: '2-digit',
 });
 
+const timeFormat = new Intl.DateTimeFormat(undefined, { hour: 'numeric', minute: '2-digit' });
+const longDayFormat = new Intl.DateTimeFormat(undefined, { ...DAY_PARTS, weekday: 'long' });
+
+export const showTime = (time) => timeFormat.format(new Date(time));
 export const showDay = (time) => dayFormat.format(new Date(time));
 export const showMoment = (time) => momentFormat.format(new Date(time));
 
@@ -25,6 +29,11 @@ export const joinFacts = (...facts) => facts.filter(Boolean).join(' · ');
 
 export const showSeries = ({ series, volume }) =>
   joinFacts(series, volume !== null && say('book.volumeNumber', { volume }));
+
+export const wordsFor = ({ presetCode, at }) =>
+  at
+    ? say('messages.timeWorks', { day: longDayFormat.format(new Date(at)), time: showTime(at) })
+    : say(`preset.${presetCode}`);
 
 export const choicesOf = (group, values) =>
   values.map((value) => ({ value, label: say(`${group}.${value}`) }));

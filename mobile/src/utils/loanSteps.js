@@ -19,6 +19,8 @@ export const pillFor = (loan) =>
     ? { tone: 'error', label: say('loan.overdue') }
     : { tone: TONES[loan.state], label: say(`state.${loan.state}`) };
 
+export const waitingPill = () => ({ tone: 'warning', label: say('outbox.waiting') });
+
 /** The one step that moves the loan on, if it is this family's to take. */
 export function forwardStep(loan) {
   const to = loan.actions.find((state) => !BACKWARD.includes(state));
@@ -35,6 +37,13 @@ export function backwardStep(loan) {
   const kind = to === 'declined' || loan.state === 'draft' ? 'decline' : 'cancel';
   return { to, kind, label: say(`step.${kind}`) };
 }
+
+export const backingOutWording = (kind, { title }) => ({
+  title: say(`confirm.${kind}`),
+  consequence: say('confirm.loanEnds', { title }),
+  yes: say(`confirm.${kind}.yes`),
+  no: say('confirm.keep'),
+});
 
 /** The borrower's family holds a lent book for weeks, so only earlier steps ask for attention. */
 export const needsAttention = (loan) =>

@@ -7,12 +7,14 @@ import App from '../../App';
 export const { keychain } = jest.requireMock('expo-secure-store');
 
 /** Starts the real server for this file, and gives each test a phone with nothing stored. */
-export function withRealServer() {
+export function withRealServer(env) {
   let child;
   let url;
 
   beforeAll(async () => {
-    child = fork(require.resolve('../../../backend/tests/support/remoteWorld.js'));
+    child = fork(require.resolve('../../../backend/tests/support/remoteWorld.js'), [
+      JSON.stringify(env ?? {}),
+    ]);
     [{ url }] = await once(child, 'message');
   });
 
@@ -52,9 +54,15 @@ export async function enterKey(key) {
   await tap('Submit');
 }
 
-export async function signIn({ key }) {
+export async function pressPin(pin) {
+  for (const digit of pin) await tap(digit);
+}
+
+export async function signIn({ key }, pin) {
   await launchApp();
   await enterKey(key);
+  await (pin ? pressPin(pin + pin) : tap('Only adults use this phone'));
+  await waitFor(() => expect(screen.queryAllByText('Only adults use this phone').length).toBe(0));
   await screen.findByText('Books nearby');
 }
 

@@ -1,7 +1,9 @@
 // Stand-ins for the parts that exist only on a phone.
 import { configure } from '@testing-library/react-native';
 import axios from 'axios';
+import NodeSocket from 'ws';
 
+global.WebSocket = NodeSocket;
 axios.defaults.adapter = 'http';
 axios.defaults.proxy = false;
 configure({ asyncUtilTimeout: 20_000 });
@@ -22,7 +24,41 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
-jest.mock('expo-crypto', () => ({ randomUUID: require('node:crypto').randomUUID }));
+jest.mock('expo-font', () => ({ useFonts: () => [true] }));
+
+jest.mock('expo-crypto', () => {
+  const { hash, randomUUID } = require('node:crypto');
+  return {
+    randomUUID,
+    CryptoDigestAlgorithm: { SHA256: 'sha256' },
+    digestStringAsync: async (kind, text) => hash(kind, text),
+  };
+});
+
+jest.mock('expo-notifications', () => {
+  const centre = { status: 'undetermined', answer: 'granted', scheduled: [], onTap: null };
+  const permission = () => ({ status: centre.status, granted: centre.status === 'granted' });
+  return {
+    centre,
+    AndroidImportance: {},
+    SchedulableTriggerInputTypes: { DATE: 'date' },
+    setNotificationHandler() {},
+    setNotificationChannelAsync: async () => {},
+    getPermissionsAsync: async () => permission(),
+    requestPermissionsAsync: async () =>
+      Object.assign(centre, { status: centre.answer }) && permission(),
+    getDevicePushTokenAsync: async () => ({ data: 'native-token' }),
+    cancelAllScheduledNotificationsAsync: async () => void (centre.scheduled = []),
+    scheduleNotificationAsync: async (request) => centre.scheduled.push(request),
+    getLastNotificationResponse: () => null,
+    clearLastNotificationResponse() {},
+    addNotificationResponseReceivedListener(onTap) {
+      centre.onTap = onTap;
+      return { remove() {} };
+    },
+  };
+});
+
 jest.mock('expo-web-browser', () => ({ openBrowserAsync: jest.fn() }));
 jest.mock('expo-location', () => ({
   requestForegroundPermissionsAsync: async () => ({ status: 'denied' }),
