@@ -41,8 +41,10 @@ export async function launchApp() {
   await screen.findAllByRole('heading');
 }
 
-export const tap = async (name, role = 'button') =>
+/** Does not wait for the handler, which may itself be waiting for the next tap. */
+export async function tap(name, role = 'button') {
   fireEvent.press(await screen.findByRole(role, { name, disabled: false }));
+}
 
 export const type = async (label, text) =>
   fireEvent.changeText(await screen.findByLabelText(label), text);
