@@ -10,20 +10,23 @@ import { apiRoutes } from './routes/index.js';
 import { socketRoutes } from './routes/socket.js';
 import { webAppRoutes } from './routes/webApp.js';
 
-const CONTENT_POLICY = {
+const tileOrigins = (template) =>
+  template ? [/^[^/]+\/\/[^/]+/.exec(template)[0].replace('{s}', '*')] : [];
+
+const contentPolicy = ({ mapTileUrl }) => ({
   useDefaults: false,
   directives: {
     defaultSrc: ["'self'"],
     // The barcode decoder is WebAssembly, and React Native for the web writes style tags.
     scriptSrc: ["'self'", "'wasm-unsafe-eval'"],
     styleSrc: ["'self'", "'unsafe-inline'"],
-    imgSrc: ["'self'", 'data:'],
+    imgSrc: ["'self'", 'data:', ...tileOrigins(mapTileUrl)],
     baseUri: ["'none'"],
     objectSrc: ["'none'"],
     formAction: ["'self'"],
     frameAncestors: ["'none'"],
   },
-};
+});
 
 /** Builds the HTTP side on an open context. It neither listens nor starts timers. */
 export async function buildApp(ctx) {
@@ -55,7 +58,7 @@ export async function buildApp(ctx) {
     });
   });
 
-  await app.register(helmet, { contentSecurityPolicy: CONTENT_POLICY });
+  await app.register(helmet, { contentSecurityPolicy: contentPolicy(ctx.config) });
   await registerBurstLimit(app);
 
   app.get('/', (_request, reply) => reply.redirect('/portal'));

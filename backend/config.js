@@ -13,6 +13,11 @@ const urlWith = (protocols, sentence) =>
     v.check((text) => protocols.includes(URL.parse(text)?.protocol), sentence),
   );
 
+const webAddress = v.pipe(
+  urlWith(['http:', 'https:'], 'must start with https:// or http://'),
+  v.transform((text) => text.replace(/\/+$/, '')),
+);
+
 const isAddressOrRange = (text) =>
   ipaddr.IPv4.isValidFourPartDecimal(text.split('/')[0]) || text.includes(':')
     ? ipaddr.isValid(text) || ipaddr.isValidCIDR(text)
@@ -44,7 +49,7 @@ const SETTINGS = {
   PUBLIC_URL: {
     about: 'The address at which families reach this server.',
     schema: v.pipe(
-      urlWith(['http:', 'https:'], 'must start with https:// or http://'),
+      webAddress,
       v.check((text) => URL.parse(text)?.pathname === '/', 'must have no path'),
       v.transform((text) => new URL(text).origin),
     ),
@@ -63,8 +68,33 @@ const SETTINGS = {
   },
   PUSH_URL: {
     about: 'A gorush gateway for reminders. Without one, they go by mail.',
-    schema: urlWith(['http:', 'https:'], 'must start with https:// or http://'),
+    schema: webAddress,
   },
+  CATALOGUE_URL: {
+    about: 'A server that speaks Open Library’s protocol. Without one, a small table answers.',
+    schema: webAddress,
+  },
+  CATALOGUE_RATE: {
+    about:
+      'Catalogue calls a second. It is 3 with MAIL_FROM as the contact address, and otherwise 1.',
+    schema: v.pipe(
+      v.string(),
+      v.regex(/^[1-9]\d*$/, 'must be a whole number above 0'),
+      v.transform(Number),
+    ),
+  },
+  COVERS_URL: {
+    about: 'That catalogue’s server for covers. Without one, covers are drawn.',
+    schema: webAddress,
+  },
+  MAP_TILE_URL: {
+    about: 'Tiles for the web map, with {z}, {x} and {y}. Without them, it is a grid.',
+    schema: v.pipe(
+      webAddress,
+      v.check((text) => /\{z\}/.test(text) && /\{x\}/.test(text), 'must hold {z}, {x} and {y}'),
+    ),
+  },
+  MAP_TILE_CREDIT: { about: 'The credit line that the tiles’ licence asks for.' },
   LOG_LEVEL: {
     about: 'How much to log: error, warn, info, or debug for a line on each request.',
     usual: 'info',

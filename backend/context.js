@@ -1,3 +1,4 @@
+import { createCatalogue } from './catalogue/index.js';
 import { SetupError } from './config.js';
 import { connectDatabase, migrate } from './database.js';
 import { createMailer } from './mail/mailer.js';
@@ -36,6 +37,7 @@ export async function openContext(config, { log, clock = Date.now, print }) {
       log,
       secrets,
       accessTokens: createAccessTokens(secrets, clock),
+      catalogue: createCatalogue(config, secrets, log),
       sendMail: createMailer(config, print),
       news: createNews(),
       inBackground,

@@ -6,7 +6,7 @@ import {
   PARK,
   twoNeighbours,
 } from '../backend/tests/support/families.js';
-import { STAND_IN_BOOKS } from '../backend/services/standInCatalogue.js';
+import { STAND_IN_BOOKS } from '../backend/catalogue/standIn.js';
 import { stepFrom } from '../rules/distance.js';
 import { DAY } from '../rules/time.js';
 import { expect, test } from './support/fixtures.js';
@@ -129,6 +129,9 @@ for (const scheme of Object.keys(SIZES)) {
     const { open, check } = phone;
     await phone.signIn(borrower);
     await check('map', '2 families within 2 km');
+    await phone.tap('Filter books');
+    await check('filter', 'Show books');
+    await phone.tap('Close');
     await phone.tap('Show as a list');
     await check('map-list', 'Comet Crew');
     await open(/^Maple House/);
@@ -168,7 +171,18 @@ for (const scheme of Object.keys(SIZES)) {
     await check('book-form', 'Whose book is it?');
     await phone.openApp('family');
     await check('family', 'Bear');
+    await open(/^Bear/);
+    await check('edit-child', 'Remove this child');
+    await phone.tap('Close');
     await phone.tap('Settings');
     await check('settings', 'Appearance');
+    await phone.tap('Delete all family data');
+    await phone.tap('Yes, delete everything');
+    await check('deletion-blocked', 'cannot be deleted');
+    await open(/^Home/);
+    await phone.field('Town, district or coordinates').fill('york');
+    await phone.tap('Search');
+    await phone.text('Pennsylvania').scrollIntoViewIfNeeded();
+    await check('place-search', 'Pennsylvania');
   });
 }

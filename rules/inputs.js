@@ -48,6 +48,14 @@ export const childInput = record({
   ageBand: oneOf('The age band', AGE_BANDS),
 });
 
+export const childEditInput = v.partial(childInput);
+
+export const childRemovalInput = record({ booksTo: v.optional(uuid('The sibling’s id')) });
+
+export const familyInput = record({ displayName });
+
+export const placeQueryInput = record({ query: requiredLine('The search', LIMITS.placeQuery) });
+
 export const bookInput = record({
   ownerChildId: uuid('The owner’s child id'),
   title: requiredLine('The title', LIMITS.title),

@@ -4,6 +4,7 @@ export const LIMITS = {
   socketsPerFamily: 200,
   signInCallsPerMinute: 600,
   displayName: 30,
+  placeQuery: 100,
   nickname: 20,
   title: 200,
   series: 200,

@@ -40,6 +40,9 @@ const BY_STATUS = {
     bookHeldNotDeleted: 'A loan holds this book. It can be deleted once the loan has ended.',
     presetClosed: 'That message cannot be sent at this stage of the loan.',
     tooCloseToHome: 'That is too close to your home. Choose a public place at least 100 m away.',
+    childHasLoan: 'This child has an open loan. Finish or cancel it first.',
+    childHasBooks: 'This child still has books. Give them to a sibling, or delete them first.',
+    deletionBlocked: 'Your data cannot be deleted while a loan is accepted or handed over.',
     homeNeeded: 'Set your home first, so that neighbours can be found.',
     outOfRange: 'This family is out of range',
     ownBook: 'A family cannot borrow its own books.',
@@ -67,6 +70,7 @@ const BY_STATUS = {
   },
   503: {
     noDatabase: 'The server cannot reach its database.',
+    catalogueDown: 'The book catalogue is not answering just now.',
     mailFailed:
       'We could not send the e-mail, so nothing was verified. Check the address and try again.',
   },

@@ -8,6 +8,9 @@ const whatIsMissed = (config) => ({
     !config.smtpUrl &&
     `Parents get no mail. It is shown here and kept in ${mailFolder(config.dataDir)}.`,
   PUSH_URL: !config.pushUrl && 'Phones get no push messages, so reminders go by mail.',
+  CATALOGUE_URL: !config.catalogueUrl && 'Only a few well-known books fill in by themselves.',
+  COVERS_URL: !config.coversUrl && 'Books get drawn covers.',
+  MAP_TILE_URL: !config.mapTileUrl && 'In a browser the map is a plain grid.',
 });
 
 export async function serve() {

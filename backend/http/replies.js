@@ -37,9 +37,14 @@ export const map = objectOf({
   ),
 });
 
+export const tiles = objectOf({ url: orNull(text), credit: orNull(text) });
+export const places = objectOf({
+  places: listOf(extend(point, { name: text, region: text, country: text })),
+});
+
 export const catalogueResult = objectOf({
   isbn: orNull(text),
-  title: text,
+  title: orNull(text),
   authors: listOf(text),
   series: orNull(text),
   volume: orNull(integer),

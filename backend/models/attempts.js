@@ -19,3 +19,5 @@ export const insertAttempts = (db, attempts) =>
 
 export const deleteAttempt = (db, bucketIds, id) =>
   db.deleteFrom('attempts').where('bucketId', 'in', bucketIds).where('id', '=', id).execute();
+
+export const deleteBuckets = (db, ids) => db.deleteFrom('buckets').where('id', 'in', ids).execute();

@@ -52,7 +52,13 @@ export async function booksOf(db, familyId) {
   return rows.map(fromRow);
 }
 
-export const countBooks = (db, familyId) =>
-  countRows(db.selectFrom('books').where('familyId', '=', familyId));
+export const countBooks = (db, match) =>
+  countRows(db.selectFrom('books').where((book) => book.and(match)));
 
 export const deleteBook = (db, id) => db.deleteFrom('books').where('id', '=', id).execute();
+
+export const deleteBooksOf = (db, familyId) =>
+  db.deleteFrom('books').where('familyId', '=', familyId).execute();
+
+export const passBooksOn = (db, fromChildId, ownerChildId) =>
+  db.updateTable('books').set({ ownerChildId }).where('ownerChildId', '=', fromChildId).execute();

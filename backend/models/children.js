@@ -12,3 +12,8 @@ export const childrenOf = (db, familyId) =>
     .execute();
 
 export const lockChild = (db, familyId, id) => lockRow(db, 'children', { id, familyId });
+
+export const updateChild = (db, id, changes) =>
+  db.updateTable('children').set(changes).where('id', '=', id).execute();
+
+export const deleteChild = (db, id) => db.deleteFrom('children').where('id', '=', id).execute();

@@ -16,3 +16,10 @@ export const claimKey = (db, row) =>
 
 export const keepReply = (db, key, reply) =>
   db.updateTable('keptReplies').set(reply).where(isKey(key)).execute();
+
+export const deleteRepliesNaming = (db, keepers, familyId) =>
+  db
+    .deleteFrom('keptReplies')
+    .where('familyId', 'in', keepers)
+    .where('body', 'like', `%${familyId}%`)
+    .execute();

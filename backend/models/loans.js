@@ -70,3 +70,12 @@ export const eventsOf = (db, loanId) =>
     .where('loanId', '=', loanId)
     .orderBy('position')
     .execute();
+
+/** A subquery for every family that has shared a loan with this one. */
+export function partnersOf(db, familyId) {
+  const across = (ours, theirs) =>
+    db.selectFrom('loans').select(`${theirs} as id`).where(ours, '=', familyId);
+  return across('lenderFamilyId', 'borrowerFamilyId').union(
+    across('borrowerFamilyId', 'lenderFamilyId'),
+  );
+}

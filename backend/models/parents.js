@@ -45,3 +45,5 @@ export const swapKey = (db, parentId, keyNumber, key) =>
     .where('keyNumber', '=', keyNumber)
     .returning('id')
     .executeTakeFirst();
+
+export const deleteParent = (db, id) => db.deleteFrom('parents').where('id', '=', id).execute();

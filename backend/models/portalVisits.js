@@ -31,3 +31,6 @@ export const deleteOtherVisits = (db, email, tokenHash) =>
     .where('email', '=', email)
     .where('tokenHash', '!=', tokenHash)
     .execute();
+
+export const deleteVisitsOf = (db, email) =>
+  db.deleteFrom('portalVisits').where('email', '=', email).execute();

@@ -3,7 +3,6 @@ import { bookEditInput, bookInput } from '../../rules/inputs.js';
 import * as replies from '../http/replies.js';
 import { idInPath } from '../http/validation.js';
 import { found } from '../refusal.js';
-import { lookUpIsbn } from '../services/catalogue.js';
 import { addBook, editBook, ownShelf, removeBook } from '../services/shelf.js';
 
 export async function bookRoutes(app) {
@@ -30,6 +29,6 @@ export async function bookRoutes(app) {
   app.get(
     '/catalogue/:isbn',
     { schema: { params: record({ isbn }), response: { 200: replies.catalogueResult } } },
-    (_ctx, { params }) => found(lookUpIsbn(params.isbn)),
+    async (ctx, { params }) => found(await ctx.catalogue.lookUp(params.isbn)),
   );
 }

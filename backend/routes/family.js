@@ -1,18 +1,52 @@
 import { point } from '../../rules/fields.js';
-import { childInput, settingsInput } from '../../rules/inputs.js';
+import {
+  childEditInput,
+  childInput,
+  childRemovalInput,
+  familyInput,
+  settingsInput,
+} from '../../rules/inputs.js';
 import * as replies from '../http/replies.js';
-import { addChild } from '../services/children.js';
-import { ownFamily } from '../services/families.js';
+import { idInPath } from '../http/validation.js';
+import { addChild, editChild, removeChild } from '../services/children.js';
+import { ownFamily, renameFamily } from '../services/families.js';
+import { deleteFamily } from '../services/familyDeletion.js';
 import { setHome } from '../services/homes.js';
 import { changeSettings, ownSettings } from '../services/settings.js';
 
 export async function familyRoutes(app) {
   app.get('/family', { schema: { response: { 200: replies.ownFamily } } }, ownFamily);
 
+  app.patch(
+    '/family',
+    { schema: { body: familyInput, response: { 200: replies.ownFamily } } },
+    (ctx, { body }) => renameFamily(ctx, body),
+  );
+
+  app.delete('/family', { schema: { response: { 204: replies.nothing } } }, deleteFamily);
+
   app.post(
     '/children',
     { schema: { body: childInput, response: { 201: replies.child } } },
     (ctx, { body }) => addChild(ctx, body),
+  );
+
+  app.patch(
+    '/children/:id',
+    { schema: { params: idInPath, body: childEditInput, response: { 200: replies.child } } },
+    (ctx, { params, body }) => editChild(ctx, params.id, body),
+  );
+
+  app.delete(
+    '/children/:id',
+    {
+      schema: {
+        params: idInPath,
+        querystring: childRemovalInput,
+        response: { 204: replies.nothing },
+      },
+    },
+    (ctx, { params, query }) => removeChild(ctx, params.id, query.booksTo),
   );
 
   app.get('/settings', { schema: { response: { 200: replies.settings } } }, ownSettings);

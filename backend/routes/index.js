@@ -2,6 +2,7 @@ import { requireSignIn } from '../http/signedIn.js';
 import { acceptOnlyDeclaredInput } from '../http/validation.js';
 import { authRoutes } from './auth.js';
 import { bookRoutes } from './books.js';
+import { coverRoutes } from './covers.js';
 import { deviceRoutes } from './devices.js';
 import { familyRoutes } from './family.js';
 import { healthRoutes } from './health.js';
@@ -13,6 +14,7 @@ const SIGNED_IN_ROUTES = [deviceRoutes, familyRoutes, neighbourRoutes, bookRoute
 export async function apiRoutes(api, { ctx }) {
   acceptOnlyDeclaredInput(api);
   api.register(healthRoutes, { ctx });
+  api.register(coverRoutes, { ctx });
   api.register(authRoutes, { ctx });
 
   api.register(async (signedIn) => {

@@ -1,9 +1,25 @@
-import { shelfFilterInput } from '../../rules/inputs.js';
+import { placeQueryInput, shelfFilterInput } from '../../rules/inputs.js';
 import * as replies from '../http/replies.js';
 import { idInPath } from '../http/validation.js';
 import { neighbourhoodMap, neighbourShelf } from '../services/neighbours.js';
+import { searchPlaces } from '../services/places.js';
 
 export async function neighbourRoutes(app) {
+  // A POST keeps the search out of addresses and logs. It changes nothing, so no reply is kept.
+  app.post(
+    '/places/search',
+    {
+      config: { replayable: false },
+      schema: { body: placeQueryInput, response: { 200: replies.places } },
+    },
+    async (_ctx, { body }) => ({ places: await searchPlaces(body.query) }),
+  );
+
+  app.get('/map/tiles', { schema: { response: { 200: replies.tiles } } }, ({ config }) => ({
+    url: config.mapTileUrl ?? null,
+    credit: config.mapTileCredit ?? null,
+  }));
+
   app.get(
     '/map',
     { schema: { querystring: shelfFilterInput, response: { 200: replies.map } } },

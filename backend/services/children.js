@@ -1,8 +1,16 @@
 import { randomUUID } from 'node:crypto';
 import { LIMITS } from '../../rules/limits.js';
-import { childrenOf, insertChild } from '../models/children.js';
+import { countBooks, passBooksOn } from '../models/books.js';
+import {
+  childrenOf,
+  deleteChild,
+  insertChild,
+  lockChild,
+  updateChild,
+} from '../models/children.js';
 import { lockFamily } from '../models/families.js';
-import { Refusal } from '../refusal.js';
+import { openLoansWhere } from '../models/loans.js';
+import { found, Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 
 export const addChild = (outer, profile) =>
@@ -14,4 +22,26 @@ export const addChild = (outer, profile) =>
     const child = { ...profile, id: randomUUID(), familyId, createdAt: clock() };
     await insertChild(db, child);
     return child;
+  });
+
+export const editChild = (outer, id, changes) =>
+  inTransaction(outer, async ({ db, familyId }) => {
+    const child = { ...found(await lockChild(db, familyId, id)), ...changes };
+    await updateChild(db, id, { nickname: child.nickname, ageBand: child.ageBand });
+    return child;
+  });
+
+/** Their books go to the sibling `booksTo`, or must have been deleted first. */
+export const removeChild = (outer, id, booksTo) =>
+  inTransaction(outer, async ({ db, familyId }) => {
+    await lockFamily(db, familyId);
+    const ids = (await childrenOf(db, familyId)).map((child) => child.id);
+    found(ids.includes(id) && ids.includes(booksTo ?? id));
+    if (booksTo) await passBooksOn(db, id, booksTo);
+
+    await lockChild(db, familyId, id);
+    if ((await openLoansWhere(db, { borrowerChildId: id })).length)
+      throw new Refusal('childHasLoan');
+    if (await countBooks(db, { ownerChildId: id })) throw new Refusal('childHasBooks');
+    await deleteChild(db, id);
   });

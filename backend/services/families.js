@@ -1,6 +1,7 @@
 import { childrenOf } from '../models/children.js';
-import { findFamily } from '../models/families.js';
+import { findFamily, updateFamily } from '../models/families.js';
 import { withDates } from './dates.js';
+import { refuseUnfitText } from './publicText.js';
 
 export async function familySummary({ db }, familyId) {
   const family = await findFamily(db, familyId);
@@ -11,3 +12,9 @@ export const ownFamily = async (ctx) => ({
   ...(await familySummary(ctx, ctx.familyId)),
   children: await childrenOf(ctx.db, ctx.familyId),
 });
+
+export async function renameFamily(ctx, { displayName }) {
+  refuseUnfitText({ displayName });
+  await updateFamily(ctx.db, ctx.familyId, { displayName });
+  return ownFamily(ctx);
+}

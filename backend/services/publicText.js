@@ -25,11 +25,11 @@ const CHECKS = [
   ['contactDetails', hasContactDetails, 'cannot hold a link, an e-mail address or a phone number'],
 ];
 
-/** Guards text that another family will read. Text that equals the catalogue's record is exempt. */
-export function refuseUnfitText(fields, catalogued = {}) {
+/** Guards text that another family will read. Text that equals the `trusted` record's is exempt. */
+export function refuseUnfitText(fields, trusted = {}) {
   for (const [field, name] of Object.entries(FIELD_NAMES)) {
     const textsIn = (source) => [source[field] ?? []].flat().map(foldText);
-    const typed = textsIn(fields).filter((text) => !textsIn(catalogued).includes(text));
+    const typed = textsIn(fields).filter((text) => !textsIn(trusted).includes(text));
     for (const [code, isUnfit, reason] of CHECKS) {
       if (typed.some(isUnfit)) throw new Refusal(code, { field, sentence: `${name} ${reason}.` });
     }

@@ -11,7 +11,7 @@ export async function pushTargets({ db, config }, familyId) {
 }
 
 async function post(pushUrl, notifications) {
-  const url = `${pushUrl.replace(/\/(api\/push\/?)?$/, '')}/api/push`;
+  const url = `${pushUrl.replace(/\/api\/push$/, '')}/api/push`;
   const reply = await fetch(url, {
     method: 'POST',
     headers: { 'content-type': 'application/json' },

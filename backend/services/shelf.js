@@ -13,20 +13,20 @@ import { lockChild } from '../models/children.js';
 import { lockFamily } from '../models/families.js';
 import { found, Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
-import { lookUpIsbn } from './catalogue.js';
 import { cancelDraftsOf } from './loans.js';
 import { refuseUnfitText } from './publicText.js';
 
 export const ownShelf = async ({ db, familyId }) => ({ books: await booksOf(db, familyId) });
 
 export function addBook(outer, details) {
-  const catalogued = lookUpIsbn(details.isbn);
+  const catalogued = outer.catalogue.recall(details.isbn);
   refuseUnfitText(details, catalogued);
 
   return inTransaction(outer, async ({ db, clock, familyId }) => {
     await lockFamily(db, familyId);
     found(await lockChild(db, familyId, details.ownerChildId));
-    if ((await countBooks(db, familyId)) >= LIMITS.booksPerFamily) throw new Refusal('shelfFull');
+    if ((await countBooks(db, { familyId })) >= LIMITS.booksPerFamily)
+      throw new Refusal('shelfFull');
 
     const id = randomUUID();
     const coverUrl = catalogued?.coverUrl;
@@ -54,10 +54,12 @@ export const editBook = (outer, id, edits) =>
     if (book.held && (isChanged('isbn') || isChanged('status'))) throw new Refusal('bookHeld');
     if (isChanged('ownerChildId')) found(await lockChild(ctx.db, ctx.familyId, edits.ownerChildId));
 
-    const edited = { ...book, ...edits };
-    const catalogued = lookUpIsbn(edited.isbn);
-    refuseUnfitText(edited, catalogued);
-    await updateBook(ctx.db, id, { ...edits, coverUrl: catalogued?.coverUrl ?? null });
+    // Text that is on the book already has passed, perhaps as the catalogue's own.
+    refuseUnfitText(edits, book);
+    const coverUrl = isChanged('isbn')
+      ? (ctx.catalogue.recall(edits.isbn)?.coverUrl ?? null)
+      : book.coverUrl;
+    await updateBook(ctx.db, id, { ...edits, coverUrl });
     return findBook(ctx.db, id);
   });
 

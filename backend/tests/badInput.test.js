@@ -23,6 +23,12 @@ const BODIES = {
   'PATCH /settings': { loanDays: 14, notifyRequests: true, notifyDue: false },
   'GET /family': null,
   'POST /children': { nickname: 'Fox', ageBand: '6-8' },
+  'PATCH /family': { displayName: 'Maple House' },
+  'DELETE /family': null,
+  'PATCH /children/:id': { nickname: 'Fox', ageBand: '6-8' },
+  'DELETE /children/:id': null,
+  'POST /places/search': { query: 'York' },
+  'GET /map/tiles': null,
   'PUT /home': PARK,
   'GET /map': null,
   'GET /families/:id/books': null,
@@ -63,7 +69,7 @@ function* badCalls(method, pattern, body) {
   if (!body) return;
 
   yield [url, '', /JSON object/];
-  if (method !== 'PATCH') yield [url, {}, /is missing/];
+  if (method !== 'PATCH' || pattern === '/family') yield [url, {}, /is missing/];
   for (const field of Object.keys(body)) {
     for (const value of [{}, [[]], 1e21])
       yield [url, { ...body, [field]: value }, /must be/, undefined, field];
@@ -101,7 +107,7 @@ test('the table above lists every API route, and all but the sign-in routes need
   const world = await worldFor(t);
   await world.app.ready();
   assert.deepEqual(
-    routes.filter((route) => !/HEAD| \/$|\/portal|\/app|\/ws/.test(route)).sort(),
+    routes.filter((route) => !/HEAD| \/$|\/portal|\/app|\/ws|\/covers/.test(route)).sort(),
     Object.keys(BODIES).sort(),
   );
 

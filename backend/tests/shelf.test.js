@@ -3,7 +3,7 @@ import { test } from 'node:test';
 import { readIsbn } from '../../rules/isbn.js';
 import { LIMITS } from '../../rules/limits.js';
 import { refuseUnfitText } from '../services/publicText.js';
-import { STAND_IN_BOOKS } from '../services/standInCatalogue.js';
+import { STAND_IN_BOOKS } from '../catalogue/standIn.js';
 import { GRUFFALO, joinFamily, refused, twoNeighbours } from './support/families.js';
 import { worldFor } from './support/world.js';
 

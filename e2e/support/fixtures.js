@@ -1,15 +1,27 @@
 import { test as base, expect } from '@playwright/test';
+import { openCatalogueServer } from '../../backend/tests/support/catalogueServer.js';
 import { openWorld } from '../../backend/tests/support/world.js';
 import { openPhone } from './phone.js';
 
 /** Each test gets its own server, database and mailbox, and fails if a request leaves the machine. */
 export const test = base.extend({
-  // eslint-disable-next-line no-empty-pattern -- Playwright reads a fixture's needs from this pattern.
-  async world({}, use) {
-    const world = await openWorld({ now: Date.now() });
+  /** Pages for a local server that then stands for the catalogue, the covers and the map's tiles. */
+  outsidePages: [null, { option: true }],
+
+  async world({ outsidePages }, use) {
+    const outside = outsidePages && (await openCatalogueServer(outsidePages));
+    const env = outside && {
+      CATALOGUE_URL: outside.url,
+      CATALOGUE_RATE: '100',
+      COVERS_URL: outside.url,
+      MAP_TILE_URL: `${outside.url}/tiles/{z}/{x}/{y}.png`,
+      MAP_TILE_CREDIT: '<i>Test tiles</i>',
+    };
+    const world = Object.assign(await openWorld({ now: Date.now(), env: { ...env } }), { outside });
     await world.listen();
     await use(world);
     await world.close();
+    outside?.close();
   },
 
   async newPhone({ browser, world }, use) {

@@ -81,7 +81,7 @@ export async function openPhone(browser, world, faults, { at, cameraRefused, ...
     ...options,
   });
   await context.route(
-    (url) => url.origin !== world.url,
+    (url) => url.origin !== world.url && !url.href.startsWith(`${world.outside?.url}/tiles/`),
     (route) => {
       faults.push(`outside request: ${route.request().url()}`);
       return route.abort();

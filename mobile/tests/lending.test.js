@@ -16,7 +16,7 @@ const server = withRealServer();
 test('a home is set with no location, and Android with no map key gets a list in place of the map', async () => {
   await launchApp();
   await enterKey((await server('register')).key);
-  await type('Or paste coordinates', '-33.87, 151.21');
+  await type('Town, district or coordinates', '-33.87, 151.21');
   await tap('Save home');
   await screen.findByText('No neighbours sharing yet');
   expect(hostsOfType('Circle').map((circle) => circle.props.radius)).toEqual(

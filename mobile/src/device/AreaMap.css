@@ -49,3 +49,15 @@
   font-size: 12px;
   text-shadow: none;
 }
+.area-credit {
+  position: absolute;
+  right: 0;
+  bottom: 0;
+  max-width: 60%;
+  padding: 2px 16px 2px 6px;
+  background: var(--card);
+  color: var(--text);
+  font:
+    12px system-ui,
+    sans-serif;
+}

@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { useTilesQuery } from '../store/server';
 import { TOUCH } from '../theme';
 import { usePalette } from '../theme/usePalette';
 import 'leaflet/dist/leaflet.css';
@@ -46,6 +47,7 @@ export default function AreaMap({ name, view, range, pins, onPinPress, spot, onP
   const palette = usePalette();
   const element = useRef(null);
   const [map, setMap] = useState(null);
+  const { url: tileUrl, credit } = useTilesQuery().data ?? {};
   const isMovable = Boolean(onPick);
   const pick = useEffectEvent((point) => onPick?.(point.wrap()));
   const pressPin = useEffectEvent((id) => onPinPress(id));
@@ -64,6 +66,12 @@ export default function AreaMap({ name, view, range, pins, onPinPress, spot, onP
       created.remove();
     };
   }, []);
+
+  useEffect(() => {
+    if (!map || !tileUrl) return undefined;
+    // Tile servers commonly insist on knowing which site is asking.
+    return draw(map, [L.tileLayer(tileUrl, { maxZoom: 19, zIndex: 2, referrerPolicy: 'origin' })]);
+  }, [map, tileUrl]);
 
   useEffect(() => {
     map?.fitBounds(L.latLng(view.centre).toBounds(view.metresAcross), { animate: false });
@@ -96,6 +104,9 @@ export default function AreaMap({ name, view, range, pins, onPinPress, spot, onP
   const colours = ['card', 'hairline', 'grid', 'text', 'accent', 'brand', 'onAction', 'mapShade'];
   const variables = Object.fromEntries(colours.map((colour) => [`--${colour}`, palette[colour]]));
   return (
-    <div ref={element} className="area-map" role="group" aria-label={name} style={variables} />
+    <div style={variables}>
+      <div ref={element} className="area-map" role="group" aria-label={name} />
+      {credit && <small className="area-credit">{credit}</small>}
+    </div>
   );
 }

@@ -27,6 +27,7 @@ const STAGES = {
   settingUp: { HomeSetup: HomeSetupScreen, Settings: PreferencesScreen },
   atHome: {
     Tabs: HomeTabs,
+    ChangeHome: HomeSetupScreen,
     BookList: BookListScreen,
     BookDetail: BookDetailScreen,
     BookForm: BookFormScreen,
@@ -57,6 +58,7 @@ const LINKING = {
       },
       BookList: 'neighbours/:familyId',
       BookDetail: 'neighbours/:familyId/:bookId',
+      ChangeHome: 'move',
       BookForm: 'add',
       EditBook: 'books/:bookId',
       LoanDetail: 'loans/:loanId',

@@ -19,7 +19,10 @@ export default function BookFormScreen({ route }) {
   const isbn = route.params?.isbn;
   const isGrownUp = useGrownUp();
   const [addBook] = useAddBookMutation();
-  const lookUp = useCatalogueQuery(isbn ?? skipToken);
+  const lookUp = useCatalogueQuery(isbn ?? skipToken, {
+    refetchOnFocus: false,
+    refetchOnReconnect: false,
+  });
   const family = useFamilyQuery();
   const shelf = useShelfQuery();
   const books = shelf.data?.books ?? [];

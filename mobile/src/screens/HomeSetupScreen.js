@@ -1,13 +1,15 @@
 import { useCallback, useEffect, useRef, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { readCoordinates } from '@books/rules/coordinates';
+import { useSelector } from 'react-redux';
 import { blockAround } from '@books/rules/grid';
 import Button from '../components/Button';
-import Field from '../components/Field';
 import Notice from '../components/Notice';
 import Page from '../components/Page';
 import { PageWithAction } from '../components/PageBody';
+import PlaceSearch from '../components/PlaceSearch';
+import { announceSuccess } from '../components/Toasts';
 import Words from '../components/Words';
+import { useGrownUp } from '../context/grownUp';
 import AreaMap, { canDrawMap } from '../device/AreaMap';
 import { locateMe } from '../device/location';
 import { say } from '../i18n';
@@ -16,24 +18,32 @@ import { CORNER } from '../theme';
 
 const WHOLE_WORLD = { centre: { lat: 20, lng: 0 }, metresAcross: 12_000_000 };
 const STREET_METRES = 300;
+const DISTRICT_METRES = 1000;
 
+const viewOfPin = (family) =>
+  family?.homeSet
+    ? { centre: { lat: family.publicLat, lng: family.publicLng }, metresAcross: DISTRICT_METRES }
+    : WHOLE_WORLD;
+
+/** Sets the first home, and from Settings changes it. */
 export default function HomeSetupScreen({ navigation }) {
-  // Another of the family's phones may have set the home meanwhile.
-  useFamilyQuery();
+  const isGrownUp = useGrownUp();
+  const family = useFamilyQuery().data;
+  const hasHome = useSelector((state) => state.session.family?.homeSet);
+  const [isChange] = useState(hasHome);
   const [saveHome, saving] = useSaveHomeMutation();
   const [block, setBlock] = useState(null);
-  const [view, setView] = useState(WHOLE_WORLD);
-  const [locating, setLocating] = useState({ isBusy: true });
-  const [typed, setTyped] = useState('');
+  const [view, setView] = useState(() => viewOfPin(family));
+  const [locating, setLocating] = useState({ isBusy: !isChange });
   const [problem, setProblem] = useState(null);
   const placedByHand = useRef(false);
 
   // Only the block is kept, so the doorstep itself is never shown, stored or sent.
-  const place = useCallback((point, { showIt }) => {
+  const place = useCallback((point, metresAcross) => {
     const around = blockAround(point);
     setBlock({ ...around, name: say('home.pin') });
     setProblem(null);
-    if (showIt) setView({ centre: around.centre, metresAcross: STREET_METRES });
+    if (metresAcross) setView({ centre: around.centre, metresAcross });
   }, []);
 
   const locate = useCallback(
@@ -41,43 +51,43 @@ export default function HomeSetupScreen({ navigation }) {
       locateMe().then((result) => {
         setLocating({ problem: result.problem });
         // A slow fix must not move a pin that the parent has placed meanwhile.
-        if (result.point && !placedByHand.current) place(result.point, { showIt: true });
+        if (result.point && !placedByHand.current) place(result.point, STREET_METRES);
       }),
     [place],
   );
 
   useEffect(() => {
-    locate();
-  }, [locate]);
+    if (!isChange) locate();
+  }, [isChange, locate]);
 
   function locateAgain() {
     placedByHand.current = false;
-    setTyped('');
     setLocating({ isBusy: true });
     locate();
   }
 
-  function pick(point, text = '') {
+  function pick(point, metresAcross) {
     placedByHand.current = true;
-    setTyped(text);
-    if (point) place(point, { showIt: Boolean(text) });
+    place(point, metresAcross);
   }
 
-  function save() {
-    if (typed.trim() && !readCoordinates(typed)) return setProblem(say('home.badCoordinates'));
+  async function save() {
     if (!block) return setProblem(say('home.noPin'));
-    return saveHome(block.centre);
+    if (!(await isGrownUp())) return;
+    const { error } = await saveHome(block.centre);
+    if (error || !isChange) return;
+    announceSuccess(say('home.changed'));
+    navigation.goBack();
   }
+
+  const toSettings = {
+    icon: 'settings-outline',
+    name: say('settings.title'),
+    onPress: () => navigation.navigate('Settings'),
+  };
 
   return (
-    <Page
-      title={say('home.title')}
-      action={{
-        icon: 'settings-outline',
-        name: say('settings.title'),
-        onPress: () => navigation.navigate('Settings'),
-      }}
-    >
+    <Page title={say('home.title')} action={!isChange && toSettings}>
       <PageWithAction
         action={
           <>
@@ -86,7 +96,7 @@ export default function HomeSetupScreen({ navigation }) {
           </>
         }
       >
-        <Words colour="supporting">{say('home.lead')}</Words>
+        <Words colour="supporting">{say(isChange ? 'home.changeLead' : 'home.lead')}</Words>
         {canDrawMap() && (
           <View style={styles.map}>
             <AreaMap name={say('home.map')} view={view} spot={block} onPick={pick} />
@@ -101,14 +111,7 @@ export default function HomeSetupScreen({ navigation }) {
           busy={locating.isBusy}
           onPress={locateAgain}
         />
-        <Field
-          label={say('home.coordinates')}
-          hint={say('home.coordinatesHint')}
-
-          value={typed}
-          onChangeText={(text) => pick(readCoordinates(text), text)}
-          keyboardType="numbers-and-punctuation"
-        />
+        <PlaceSearch onPlace={(point) => pick(point, DISTRICT_METRES)} />
       </PageWithAction>
     </Page>
   );

@@ -1,7 +1,7 @@
 import { useState } from 'react';
-import { useSelector } from 'react-redux';
 import Button from '../components/Button';
 import ChildSheet from '../components/ChildSheet';
+import FamilyNameSheet from '../components/FamilyNameSheet';
 import Group from '../components/Group';
 import GrownUpsOnly from '../components/GrownUpsOnly';
 import ListRow from '../components/ListRow';
@@ -16,13 +16,12 @@ import { useFamilyQuery } from '../store/server';
 /** The Family tab. */
 export default function HouseholdScreen({ navigation }) {
   const query = useFresh(useFamilyQuery());
-  const displayName = useSelector((state) => state.session.family?.displayName);
-  const [isAdding, setIsAdding] = useState(false);
+  const [{ Editor, ...edited }, setEditing] = useState({});
+  const edit = (sheet, subject) => () => setEditing({ Editor: sheet, ...subject });
 
   return (
     <Page
       title={say('family.title')}
-      subtitle={displayName}
       query={query}
       action={{
         icon: 'settings-outline',
@@ -32,8 +31,16 @@ export default function HouseholdScreen({ navigation }) {
     >
       <GrownUpsOnly>
         <Loaded query={query}>
-          {({ children }) => (
+          {({ displayName, children }) => (
             <PageScroll query={query}>
+              <Group label={say('family.name')}>
+                <ListRow
+                  picture={<Tile icon="home" tone="accent" />}
+                  title={displayName}
+                  lines={[say('family.nameSeen')]}
+                  onPress={edit(FamilyNameSheet, { displayName })}
+                />
+              </Group>
               <Group label={say('family.children')}>
                 {children.map((child) => (
                   <ListRow
@@ -41,20 +48,21 @@ export default function HouseholdScreen({ navigation }) {
                     picture={<Tile icon="happy" tone="accent" />}
                     title={child.nickname}
                     lines={[say('child.aged', { band: say(`age.${child.ageBand}`) })]}
+                    onPress={edit(ChildSheet, { child })}
                   />
                 ))}
                 <Button
                   kind="outline"
                   icon="add"
                   label={say('child.add')}
-                  onPress={() => setIsAdding(true)}
+                  onPress={edit(ChildSheet)}
                 />
               </Group>
             </PageScroll>
           )}
         </Loaded>
       </GrownUpsOnly>
-      {isAdding && <ChildSheet onClose={() => setIsAdding(false)} />}
+      {Editor && <Editor {...edited} onClose={edit()} />}
     </Page>
   );
 }

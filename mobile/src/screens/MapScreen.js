@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 import { RANGE_METRES } from '@books/rules/distance';
 import Card from '../components/Card';
 import EmptyState from '../components/EmptyState';
+import FilterBar from '../components/FilterBar';
 import ListRow from '../components/ListRow';
 import Loaded from '../components/Loaded';
 import Page from '../components/Page';
@@ -19,7 +20,7 @@ import { joinFacts, showDistance } from '../utils/format';
 const summaryOf = (pin) =>
   joinFacts(say('map.books', { count: pin.count }), showDistance(pin.distanceMetres));
 
-function AsMap({ centre, pins, onOpen }) {
+function AsMap({ centre, pins, empty, onOpen }) {
   const tabBarHeight = useContext(BottomTabBarHeightContext);
   const range = useMemo(() => ({ centre, metres: RANGE_METRES }), [centre]);
   const view = useMemo(() => ({ centre, metresAcross: RANGE_METRES * 2.25 }), [centre]);
@@ -50,8 +51,8 @@ function AsMap({ centre, pins, onOpen }) {
         <Card>
           <ListRow
             picture={<Tile icon="people" tone="accent" size={48} round />}
-            title={say('map.empty')}
-            lines={[say('map.emptyText')]}
+            title={say(empty)}
+            lines={[say(`${empty}Text`)]}
           />
         </Card>
       )}
@@ -59,14 +60,14 @@ function AsMap({ centre, pins, onOpen }) {
   );
 }
 
-function AsList({ query, pins, onOpen }) {
+function AsList({ query, pins, empty, onOpen }) {
   return (
     <PageList
       query={query}
       data={pins}
       keyExtractor={(pin) => pin.familyId}
       ListEmptyComponent={
-        <EmptyState icon="people" title={say('map.empty')} text={say('map.emptyText')} />
+        <EmptyState icon="people" title={say(empty)} text={say(`${empty}Text`)} />
       }
       renderItem={({ item: pin }) => (
         <Card>
@@ -83,7 +84,10 @@ function AsList({ query, pins, onOpen }) {
 }
 
 export default function MapScreen({ navigation }) {
-  const query = useFresh(useMapQuery());
+  const [filter, setFilter] = useState({});
+  const search = new URLSearchParams(filter).toString();
+  const query = useFresh(useMapQuery(search || undefined));
+  const empty = search ? 'filter.noFamilies' : 'map.empty';
   const [isList, setIsList] = useState(!canDrawMap());
   const Neighbours = isList ? AsList : AsMap;
   const switchView = canDrawMap() && {
@@ -95,16 +99,21 @@ export default function MapScreen({ navigation }) {
   return (
     <Page
       title={say('map.title')}
-      subtitle={query.data && say('map.families', { count: query.data.pins.length })}
+      subtitle={
+        query.data &&
+        say(search ? 'filter.families' : 'map.families', { count: query.data.pins.length })
+      }
       action={switchView}
       query={query}
     >
+      <FilterBar filter={filter} onChange={setFilter} />
       <Loaded query={query}>
         {(map) => (
           <Neighbours
             {...map}
+            empty={empty}
             query={query}
-            onOpen={(familyId) => navigation.navigate('BookList', { familyId })}
+            onOpen={(familyId) => navigation.navigate('BookList', { familyId, ...filter })}
           />
         )}
       </Loaded>

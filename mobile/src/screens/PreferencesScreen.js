@@ -1,9 +1,9 @@
 import { useState } from 'react';
 import { useDispatch, useSelector } from 'react-redux';
-import Button from '../components/Button';
 import Chips from '../components/Chips';
 import Group from '../components/Group';
 import GrownUpsOnly from '../components/GrownUpsOnly';
+import LeavingButtons from '../components/LeavingButtons';
 import LendingSettings from '../components/LendingSettings';
 import ListRow from '../components/ListRow';
 import Loaded from '../components/Loaded';
@@ -11,50 +11,15 @@ import Page from '../components/Page';
 import { PageScroll } from '../components/PageBody';
 import PinSetup from '../components/PinSetup';
 import Tile from '../components/Tile';
-import { announceProblem } from '../components/Toasts';
-import { useConfirm } from '../context/confirm';
 import { openPortal } from '../device/portal';
 import { useFresh } from '../hooks/useFresh';
 import { say } from '../i18n';
 import { APPEARANCES, chooseAppearance } from '../store/appearance';
 import { useSettingsQuery } from '../store/server';
-import { signOut } from '../store/session';
 import { choicesOf } from '../utils/format';
 
-function SignOutButton() {
-  const dispatch = useDispatch();
-  const confirm = useConfirm();
-  const count = useSelector((state) => state.outbox.waiting.length);
-  const [isLeaving, setIsLeaving] = useState(false);
-
-  async function leave() {
-    const consequence = say(count ? 'signOut.unsent' : 'signOut.text', { count });
-    if (
-      !(await confirm({
-        title: say('signOut.title'),
-        consequence,
-        yes: say('signOut.yes'),
-        no: say('signOut.no'),
-      }))
-    )
-      return;
-    setIsLeaving(true);
-    await dispatch(signOut()).catch((error) => announceProblem(error.message));
-    setIsLeaving(false);
-  }
-
-  return (
-    <Button
-      kind="outline"
-      icon="log-out-outline"
-      label={say('settings.signOut')}
-      busy={isLeaving}
-      onPress={leave}
-    />
-  );
-}
-
-function AccountSettings() {
+function AccountSettings({ onChangeHome }) {
+  const hasHome = useSelector((state) => state.session.family?.homeSet);
   const hasPin = useSelector((state) => state.parentPin.kind === 'pin');
   const [isChoosingPin, setIsChoosingPin] = useState(false);
   const row = (name, icon, text = `${name}Text`) => ({
@@ -65,6 +30,7 @@ function AccountSettings() {
 
   return (
     <Group label={say('settings.account')}>
+      {hasHome && <ListRow {...row('home', 'home')} onPress={onChangeHome} />}
       <ListRow
         {...row('pin', 'lock-closed', hasPin ? 'pinOn' : 'pinOff')}
         onPress={() => setIsChoosingPin(true)}
@@ -77,7 +43,7 @@ function AccountSettings() {
 }
 
 /** The Settings screen. */
-export default function PreferencesScreen() {
+export default function PreferencesScreen({ navigation }) {
   const dispatch = useDispatch();
   const query = useFresh(useSettingsQuery());
   const appearance = useSelector((state) => state.appearance);
@@ -95,8 +61,8 @@ export default function PreferencesScreen() {
               onChange={(choice) => dispatch(chooseAppearance(choice))}
             />
           </Group>
-          <AccountSettings />
-          <SignOutButton />
+          <AccountSettings onChangeHome={() => navigation.navigate('ChangeHome')} />
+          <LeavingButtons />
         </PageScroll>
       </GrownUpsOnly>
     </Page>

@@ -26,11 +26,20 @@ export const rememberFamily =
       return save({ ...current, family: { ...current.family, ...changes } });
     });
 
+async function leave(reason) {
+  await replaceSignIn(null, reason);
+  await wipeArea('outbox');
+}
+
+export const deleteFamily = () => async () => {
+  await sendSignedIn({ method: 'DELETE', url: '/family' });
+  await leave('deleted');
+};
+
 export const signOut = () => async () => {
   const serverKnows = await sendSignedIn({ method: 'POST', url: '/auth/sign-out' }).then(
     () => true,
     (problem) => problem.code === 'signedOut',
   );
-  await replaceSignIn(null, serverKnows ? null : 'leftOffline');
-  await wipeArea('outbox');
+  await leave(serverKnows ? null : 'leftOffline');
 };

@@ -2,7 +2,8 @@ import * as v from 'valibot';
 import { bookInput } from '@books/rules/inputs';
 import { say } from '../i18n';
 
-const AUTHOR_SEPARATOR = /[,;，、；]/;
+const COMMA = /[,，、]/;
+const SEMICOLON = /[;；]/;
 
 const chosen = (sentence) => v.pipe(v.string(), v.nonEmpty(sentence));
 
@@ -12,7 +13,12 @@ function readVolume(typed) {
   return /^\d+$/.test(text) ? Number(text) : text;
 }
 
-const splitAuthors = (typed) => typed.split(AUTHOR_SEPARATOR).filter((name) => name.trim());
+// Semicolons win where there are any, so that "King, Jr." stays one name.
+const splitAuthors = (typed) =>
+  typed.split(SEMICOLON.test(typed) ? SEMICOLON : COMMA).filter((name) => name.trim());
+
+const joinAuthors = (names = []) =>
+  names.some((name) => COMMA.test(name)) ? `${names.join('; ')};` : names.join(', ');
 
 const fromText = (read, schema) => v.pipe(v.string(), v.transform(read), schema);
 
@@ -28,7 +34,7 @@ export const bookFormInput = v.object({
 export const bookFormValues = (book) => ({
   isbn: book.isbn ?? '',
   title: book.title ?? '',
-  authors: book.authors?.join(', ') ?? '',
+  authors: joinAuthors(book.authors),
   series: book.series ?? '',
   volume: String(book.volume ?? ''),
   category: book.category ?? '',

@@ -24,6 +24,7 @@ jest.mock(
   () => require('react-native-safe-area-context/jest/mock').default,
 );
 jest.mock('@expo/vector-icons/Ionicons', () => 'Ionicons');
+jest.mock('expo-image', () => ({ Image: 'Image' }));
 jest.mock('expo-font', () => ({ useFonts: () => [true] }));
 
 jest.mock('expo-crypto', () => {

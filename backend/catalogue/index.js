@@ -1,0 +1,46 @@
+import { LRUCache } from 'lru-cache';
+import { DAY, HOUR, SECOND } from '../../rules/time.js';
+import { Refusal } from '../refusal.js';
+import { createCovers } from './covers.js';
+import { openLibraryAt } from './openLibrary.js';
+import { STAND_IN_BOOKS } from './standIn.js';
+
+const standIn = async (isbn) => ({
+  book: STAND_IN_BOOKS.find((book) => book.isbn === isbn),
+  isWhole: true,
+});
+
+function lifetimeOf({ book, isWhole }) {
+  if (!isWhole) return 10 * SECOND;
+  return book ? DAY : HOUR;
+}
+
+export function createCatalogue(config, secrets, log) {
+  const covers = createCovers(config, secrets);
+  const source = config.catalogueUrl ? openLibraryAt(config) : standIn;
+  const withCover = (book) => book && { ...book, coverUrl: covers.pathFor(book.coverId) };
+
+  // A fetch that throws stores nothing, so an outage is never remembered as "not found".
+  const answers = new LRUCache({
+    max: 10_000,
+    ttl: DAY,
+    noDeleteOnStaleGet: true,
+    async fetchMethod(isbn, _stale, { options }) {
+      const answer = await source(isbn);
+      options.ttl = lifetimeOf(answer);
+      return answer;
+    },
+  });
+
+  const unavailable = (err) => {
+    log.warn({ err }, 'the catalogue did not answer');
+    throw new Refusal('catalogueDown');
+  };
+
+  return {
+    lookUp: async (isbn) => withCover((await answers.fetch(isbn).catch(unavailable)).book),
+    /** What the last look-up gave. Saving a book never waits for the catalogue. */
+    recall: (isbn) => withCover(answers.peek(isbn, { allowStale: true })?.book) ?? undefined,
+    cover: (name) => covers.picture(name).catch(unavailable),
+  };
+}
