@@ -1,3 +1,4 @@
+import { setTimeout as sleep } from 'node:timers/promises';
 import { LRUCache } from 'lru-cache';
 import { DAY, HOUR, SECOND } from '../../rules/time.js';
 import { Refusal } from '../refusal.js';
@@ -39,7 +40,13 @@ export function createCatalogue(config, secrets, log) {
 
   return {
     lookUp: async (isbn) => withCover((await answers.fetch(isbn).catch(unavailable)).book),
-    /** What the last look-up gave. Saving a book never waits for the catalogue. */
+    /** Before a save, in case the look-up has been forgotten. An outage costs a second at most. */
+    refresh: (isbn) =>
+      Promise.race([
+        Promise.allSettled([answers.fetch(isbn)]),
+        sleep(SECOND, null, { ref: false }),
+      ]),
+    /** What the last look-up gave, with no wait, so that it can be used in a transaction. */
     recall: (isbn) => withCover(answers.peek(isbn, { allowStale: true })?.book) ?? undefined,
     cover: (name) => covers.picture(name).catch(unavailable),
   };

@@ -5,18 +5,25 @@ import { idInPath } from '../http/validation.js';
 import { found } from '../refusal.js';
 import { addBook, editBook, ownShelf, removeBook } from '../services/shelf.js';
 
-export async function bookRoutes(app) {
+export async function bookRoutes(app, { catalogue }) {
+  async function preHandler({ body }) {
+    if (body.isbn) await catalogue.refresh(body.isbn);
+  }
+
   app.get('/books', { schema: { response: { 200: replies.ownShelf } } }, ownShelf);
 
   app.post(
     '/books',
-    { schema: { body: bookInput, response: { 201: replies.ownBook } } },
+    { preHandler, schema: { body: bookInput, response: { 201: replies.ownBook } } },
     (ctx, { body }) => addBook(ctx, body),
   );
 
   app.patch(
     '/books/:id',
-    { schema: { params: idInPath, body: bookEditInput, response: { 200: replies.ownBook } } },
+    {
+      preHandler,
+      schema: { params: idInPath, body: bookEditInput, response: { 200: replies.ownBook } },
+    },
     (ctx, { params, body }) => editBook(ctx, params.id, body),
   );
 

@@ -19,6 +19,6 @@ export async function apiRoutes(api, { ctx }) {
 
   api.register(async (signedIn) => {
     requireSignIn(signedIn, ctx);
-    for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes);
+    for (const routes of SIGNED_IN_ROUTES) signedIn.register(routes, { catalogue: ctx.catalogue });
   });
 }

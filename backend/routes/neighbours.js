@@ -2,7 +2,7 @@ import { placeQueryInput, shelfFilterInput } from '../../rules/inputs.js';
 import * as replies from '../http/replies.js';
 import { idInPath } from '../http/validation.js';
 import { neighbourhoodMap, neighbourShelf } from '../services/neighbours.js';
-import { searchPlaces } from '../services/places.js';
+import { searchPlaces } from '../places/search.js';
 
 export async function neighbourRoutes(app) {
   // A POST keeps the search out of addresses and logs. It changes nothing, so no reply is kept.

@@ -68,6 +68,9 @@ test('a look-up follows both kinds of redirect, is made once, and gives a cover 
   assert.deepEqual((await world.app.inject(coverUrl)).rawPayload, JPEG);
   await refused(world.call('GET', coverUrl.replace('77', '78')), 404, 'notFound');
   assert.equal(source.calls.length, 8);
+
+  await world.restart();
+  assert.equal((await family.shelve({ ...book, category: 'other' })).coverUrl, coverUrl);
 });
 
 test('a cover that is not a picture is not passed on', async (t) => {

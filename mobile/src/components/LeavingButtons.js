@@ -30,6 +30,7 @@ export default function LeavingButtons() {
 
   return (
     <>
+      <Notice text={problem} />
       <Button
         kind="outline"
         icon="log-out-outline"
@@ -39,7 +40,6 @@ export default function LeavingButtons() {
           say(count ? 'signOut.unsent' : 'signOut.text', { count }),
         )}
       />
-      <Notice text={problem} />
       <Button
         kind="danger"
         icon="trash-outline"
