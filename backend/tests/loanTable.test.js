@@ -114,16 +114,18 @@ test('random actions by four families, three at a time, never break a loan rule'
     return reply;
   }
 
-  const action = fc.tuple(
-    fc.constantFrom(ask, ask, ask, advance, advance, advance, blunder, edit),
-    fc.nat(),
-    fc.nat(),
-    fc.nat(),
-  );
+  function batchesOf(numRuns, ...acts) {
+    const action = fc.tuple(fc.constantFrom(...acts), fc.nat(), fc.nat(), fc.nat());
+    return fc.sample(fc.tuple(action, action, action), { seed: 2027, numRuns, unbiased: true });
+  }
+  // It opens with requests alone, so that children are at their limit when the rest begins.
+  const walk = [
+    ...batchesOf(40, ask),
+    ...batchesOf(250, ask, ask, ask, advance, advance, advance, blunder, edit),
+  ];
+
   const refusals = new Set();
-  for (const [step, batch] of fc
-    .sample(fc.tuple(action, action, action), { seed: 2027, numRuns: 250, unbiased: true })
-    .entries()) {
+  for (const [step, batch] of walk.entries()) {
     const replies = await Promise.all(
       batch.map(([act, who, a, b]) => act(pick(families, who), a, b)),
     );
