@@ -1,3 +1,4 @@
+import { REFUSALS } from '../../rules/refusals.js';
 import { deleteBuckets } from '../models/attempts.js';
 import { deleteBooksOf, lockBook } from '../models/books.js';
 import { lockFamily } from '../models/families.js';
@@ -24,7 +25,7 @@ function refuseIfBlocked(loans) {
   if (!blocking.length) return;
   const titles = new Intl.ListFormat('en-GB').format(blocking.map((loan) => `“${loan.title}”`));
   throw new Refusal('deletionBlocked', {
-    sentence: `Your data cannot be deleted while a loan is accepted or handed over. First finish or cancel: ${titles}.`,
+    sentence: `${REFUSALS.deletionBlocked.sentence} First finish or cancel: ${titles}.`,
     loanIds: blocking.map((loan) => loan.id),
   });
 }
@@ -39,8 +40,9 @@ export const deleteFamily = (outer) =>
     const open = await lockOpenLoans(ctx);
     refuseIfBlocked(open);
 
-    for (const loan of [...open, ...(await openLoansWhere(db, { lenderFamilyId: familyId }))])
-      announceLoan(ctx, loan, 'loan');
+    // Neighbours' drafts are hidden from this family, so they are not among its open loans.
+    const drafts = await openLoansWhere(db, { lenderFamilyId: familyId, state: 'draft' });
+    for (const loan of [...open, ...drafts]) announceLoan(ctx, loan, 'loan');
     await deleteRepliesNaming(db, partnersOf(db, familyId), familyId);
     await deleteBuckets(
       db,
