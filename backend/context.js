@@ -1,5 +1,4 @@
 import { createCatalogue } from './catalogue/index.js';
-import { SetupError } from './config.js';
 import { connectDatabase, migrate } from './database.js';
 import { createMailer } from './mail/mailer.js';
 import { loadSecrets } from './secrets.js';
@@ -10,9 +9,7 @@ import { createNews } from './services/liveUpdates.js';
 export async function openContext(config, { log, clock = Date.now, print }) {
   const db = connectDatabase(config, log);
   try {
-    await migrate(db).catch((error) => {
-      throw new SetupError(`The database could not be opened: ${error.message || error.code}`);
-    });
+    await migrate(db);
     const secrets = await loadSecrets(db, config);
     const unfinished = new Set();
 

@@ -10,6 +10,7 @@ import {
   SqliteDriver,
 } from 'kysely';
 import pg from 'pg';
+import { SetupError } from './config.js';
 import { MIGRATIONS } from './migrations/index.js';
 
 /** Takes the write lock at BEGIN, since a reader that upgrades fails at once beside another process. */
@@ -57,5 +58,11 @@ export const connectDatabase = ({ databaseUrl, dataDir }, log) =>
 export async function migrate(db) {
   const migrator = new Migrator({ db, provider: { getMigrations: async () => MIGRATIONS } });
   const { error } = await migrator.migrateToLatest();
-  if (error) throw error;
+  if (/previously executed migration .* is missing/.test(error?.message)) {
+    throw new SetupError(
+      'The database was written by a newer version of Neighbourhood Books. Install that version, or restore a backup made before it.',
+    );
+  }
+  if (error)
+    throw new SetupError(`The database could not be opened: ${error.message || error.code}`);
 }

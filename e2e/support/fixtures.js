@@ -8,7 +8,9 @@ export const test = base.extend({
   /** Pages for a local server that then stands for the catalogue, the covers and the map's tiles. */
   outsidePages: [null, { option: true }],
 
-  async world({ outsidePages }, use) {
+  worldOptions: [{}, { option: true }],
+
+  async world({ outsidePages, worldOptions }, use) {
     const outside = outsidePages && (await openCatalogueServer(outsidePages));
     const env = outside && {
       CATALOGUE_URL: outside.url,
@@ -17,7 +19,10 @@ export const test = base.extend({
       MAP_TILE_URL: `${outside.url}/tiles/{z}/{x}/{y}.png`,
       MAP_TILE_CREDIT: '<i>Test tiles</i>',
     };
-    const world = Object.assign(await openWorld({ now: Date.now(), env: { ...env } }), { outside });
+    const world = Object.assign(
+      await openWorld({ now: Date.now(), env: { ...env }, ...worldOptions }),
+      { outside },
+    );
     await world.listen();
     await use(world);
     await world.close();

@@ -7,9 +7,18 @@ import { registerFamily } from '../../services/accounts.js';
 import { openMailbox } from './mailbox.js';
 import { freshStorage } from './storage.js';
 
-/** The real app on a real, empty database, with a mail server and a clock that only tests move. */
-export async function openWorld({ env = {}, now = Date.UTC(2027, 2, 1, 9), postgres } = {}) {
+/**
+ * The real app on a real database, with a mail server and a clock that only tests move. The
+ * database is empty unless `preload(settings)` fills it.
+ */
+export async function openWorld({
+  env = {},
+  now = Date.UTC(2027, 2, 1, 9),
+  postgres,
+  preload,
+} = {}) {
   const storage = await freshStorage(postgres);
+  await preload?.(storage.env);
   const mailbox = await openMailbox();
   const world = {
     mailbox,
