@@ -2,7 +2,8 @@ import helmet from '@fastify/helmet';
 import Fastify from 'fastify';
 import { LIMITS } from '../rules/limits.js';
 import { SECOND } from '../rules/time.js';
-import { registerBurstLimit } from './http/burstLimit.js';
+import { limitRates } from './http/rateLimits.js';
+import { refusePlainHttp } from './http/encryption.js';
 import { answerWithJson } from './http/errors.js';
 import { portal } from './portal/index.js';
 import { Refusal } from './refusal.js';
@@ -29,13 +30,15 @@ const contentPolicy = ({ mapTileUrl }) => ({
 });
 
 /** Builds the HTTP side on an open context. It neither listens nor starts timers. */
-export async function buildApp(ctx) {
+export async function buildApp(ctx, { https, allowPlainHttp = false } = {}) {
   const onError = answerWithJson(ctx.log);
   const app = Fastify({
+    https,
     bodyLimit: LIMITS.bodyBytes,
     requestTimeout: 30 * SECOND,
     trustProxy: ctx.config.trustedProxies ?? false,
     frameworkErrors: onError,
+    return503OnClosing: false,
   });
 
   app.setErrorHandler(onError);
@@ -48,6 +51,7 @@ export async function buildApp(ctx) {
   app.addHook('onRequest', async (_request, reply) => {
     reply.header('cache-control', 'no-store');
   });
+  if (!allowPlainHttp) app.addHook('onRequest', refusePlainHttp);
   // The route's pattern is logged, never its address, which can hold searches and ids.
   app.addHook('onResponse', async ({ method, routeOptions }, { statusCode, elapsedTime }) => {
     ctx.log.debug({
@@ -59,7 +63,7 @@ export async function buildApp(ctx) {
   });
 
   await app.register(helmet, { contentSecurityPolicy: contentPolicy(ctx.config) });
-  await registerBurstLimit(app);
+  await limitRates(app);
 
   app.get('/', (_request, reply) => reply.redirect('/portal'));
   app.register(apiRoutes, { ctx });

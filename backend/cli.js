@@ -32,6 +32,19 @@ program
   .requiredOption('--name <name>', 'the family name that neighbours see')
   .action(run('addFamily'));
 
+program
+  .command('backup')
+  .description('write a consistent copy of the SQLite database, even while the server runs')
+  .argument('<file>', 'a new file, which will not hold the server secret')
+  .action(run('backup'));
+
+program
+  .command('restore')
+  .description('put a backup into a DATA_DIR that has no database')
+  .argument('<file>', 'a file that backup wrote')
+  .option('--secret <file>', 'your copy of server-secret, unless SERVER_SECRET is set')
+  .action(run('restore'));
+
 try {
   await program.parseAsync();
 } catch (error) {

@@ -52,10 +52,16 @@ const SETTINGS = {
       webAddress,
       v.check((text) => URL.parse(text)?.pathname === '/', 'must have no path'),
       v.transform((text) => new URL(text).origin),
+      v.check(
+        (origin) => origin.startsWith('https:') || isLoopback(new URL(origin).hostname),
+        'must start with https://, unless it names this machine',
+      ),
     ),
   },
+  TLS_CERT: { about: 'A PEM file with this server’s certificate and its chain, to serve HTTPS.' },
+  TLS_KEY: { about: 'A PEM file with that certificate’s private key.' },
   TRUSTED_PROXIES: {
-    about: 'Addresses or ranges, with commas between, whose X-Forwarded-For is believed.',
+    about: 'Your TLS proxy’s addresses or ranges, with commas between.',
     schema: v.pipe(
       v.string(),
       v.transform((text) => text.split(/[\s,]+/).filter(Boolean)),
@@ -126,6 +132,8 @@ export function readConfig(env) {
   if (config.databaseUrl && !config.serverSecret) {
     throw new SetupError('SERVER_SECRET is required with DATABASE_URL.');
   }
+  if (config.tlsCert && !config.tlsKey) throw new SetupError('TLS_KEY is required with TLS_CERT.');
+  if (config.tlsKey && !config.tlsCert) throw new SetupError('TLS_CERT is required with TLS_KEY.');
   return { ...config, dataDir: path.resolve(config.dataDir) };
 }
 
@@ -140,8 +148,3 @@ export function isLoopback(host) {
     bare === 'localhost' || (ipaddr.isValid(bare) && ipaddr.process(bare).range() === 'loopback')
   );
 }
-
-export const isReachableByOthers = ({ host, publicUrl, trustedProxies }) =>
-  !isLoopback(host) ||
-  Boolean(trustedProxies?.length) ||
-  Boolean(publicUrl && !isLoopback(new URL(publicUrl).hostname));

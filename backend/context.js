@@ -1,16 +1,17 @@
 import { createCatalogue } from './catalogue/index.js';
-import { connectDatabase, migrate } from './database.js';
+import { openDatabase } from './database/index.js';
 import { createMailer } from './mail/mailer.js';
+import { createNews } from './news.js';
 import { loadSecrets } from './secrets.js';
 import { createAccessTokens } from './services/accessTokens.js';
-import { createNews } from './services/liveUpdates.js';
+import { drawMissingPins } from './services/neighbours.js';
 
 /** Opens what services need. Each service takes this context as its first argument. */
 export async function openContext(config, { log, clock = Date.now, print }) {
-  const db = connectDatabase(config, log);
+  const db = await openDatabase(config, log);
   try {
-    await migrate(db);
     const secrets = await loadSecrets(db, config);
+    await drawMissingPins({ db });
     const unfinished = new Set();
 
     /** For work that must neither delay nor fail the reply. */
@@ -36,7 +37,7 @@ export async function openContext(config, { log, clock = Date.now, print }) {
       accessTokens: createAccessTokens(secrets, clock),
       catalogue: createCatalogue(config, secrets, log),
       sendMail: createMailer(config, print),
-      news: createNews(),
+      news: createNews(config, log),
       inBackground,
       settled,
       close: () => settled().then(() => db.destroy()),

@@ -8,15 +8,20 @@ import { findInstallation, saveInstallationOnce } from './models/installation.js
 // Argon2id, the library's default algorithm. Changing any of these orphans every stored key.
 const KEY_HASHING = { memoryCost: 19_456, timeCost: 2, parallelism: 1, outputLen: 32 };
 
+export class WrongSecret extends SetupError {}
+
 export const randomToken = () => randomBytes(32).toString('base64url');
 
 export const secretFile = (dataDir) => path.join(dataDir, 'server-secret');
+
+export const saveSecret = (dataDir, secret) =>
+  fs.writeFileSync(secretFile(dataDir), `${secret}\n`, { mode: 0o600, flag: 'wx', flush: true });
 
 function secretFromFolder(dataDir, isFirstRun) {
   const file = secretFile(dataDir);
   if (!fs.existsSync(file)) {
     if (!isFirstRun) throw new SetupError(`${file} is missing. Restore it, or set SERVER_SECRET.`);
-    fs.writeFileSync(file, `${randomToken()}\n`, { mode: 0o600, flag: 'wx', flush: true });
+    saveSecret(dataDir, randomToken());
   }
   return fs.readFileSync(file, 'utf8').trim();
 }
@@ -34,8 +39,9 @@ export function loadSecrets(database, { serverSecret, dataDir }) {
     await saveInstallationOnce(db, { keySalt: randomToken(), secretCheck });
     const installation = await findInstallation(db);
     if (installation.secretCheck !== secretCheck) {
-      throw new SetupError(
-        'SERVER_SECRET is not the one this database was made with, so no key would work.',
+      const source = serverSecret ? 'SERVER_SECRET' : secretFile(dataDir);
+      throw new WrongSecret(
+        `${source} is not the one this database was made with, so no key would work.`,
       );
     }
 

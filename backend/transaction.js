@@ -1,17 +1,25 @@
 import { sql } from 'kysely';
 
+const DEADLOCK = '40P01';
+
 /**
  * Runs `work` with a context whose `db` is one transaction, and whose `afterCommit` holds effects
  * back until it has committed. Inside another transaction it joins that one.
  */
-export async function inTransaction(ctx, work) {
+export async function inTransaction(ctx, work, triesLeft = 3) {
   if (ctx.db.isTransaction) return work(ctx);
 
   const effects = [];
   const afterCommit = (effect) => effects.push(effect);
-  const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
-  for (const effect of effects) ctx.inBackground(() => effect(ctx));
-  return result;
+  try {
+    const result = await ctx.db.transaction().execute((db) => work({ ...ctx, db, afterCommit }));
+    for (const effect of effects) ctx.inBackground(() => effect(ctx));
+    return result;
+  } catch (error) {
+    // A deletion's cascade takes locks in an order of its own. The loser was undone whole.
+    if (error.code === DEADLOCK && triesLeft) return inTransaction(ctx, work, triesLeft - 1);
+    throw error;
+  }
 }
 
 /** Within a transaction: if `work` fails, only its own changes and effects are undone. */

@@ -2,6 +2,7 @@ export const LIMITS = {
   bodyBytes: 64 * 1024,
   frameBytes: 4096,
   socketsPerFamily: 200,
+  callsPerMinute: 10_000,
   signInCallsPerMinute: 600,
   displayName: 30,
   placeQuery: 100,

@@ -23,6 +23,7 @@ const BY_STATUS = {
     signedOut: 'This device is not signed in. Enter your family key.',
   },
   403: {
+    notEncrypted: 'This server answers other machines only over HTTPS. Use its https:// address.',
     staleForm: 'That form was out of date, or cookies are switched off. Please send it again.',
   },
   404: {
@@ -69,7 +70,7 @@ const BY_STATUS = {
     serverFault: 'Something went wrong on the server. Try again in a moment.',
   },
   503: {
-    noDatabase: 'The server cannot reach its database.',
+    noDatabase: 'The server cannot reach its database. Try again in a moment.',
     catalogueDown: 'The book catalogue is not answering just now.',
     mailFailed:
       'We could not send the e-mail, so nothing was verified. Check the address and try again.',

@@ -1,3 +1,4 @@
+import { isOutage } from '../database/postgres.js';
 import { Refusal } from '../refusal.js';
 
 const NOT_JSON = 'The body is not valid JSON.';
@@ -23,7 +24,7 @@ export function asRefusal(error, log) {
     return new Refusal('invalidInput', { sentence: FRAMEWORK_CAUSES[error.code] });
   }
   log.error({ err: error }, 'request failed');
-  return new Refusal('serverFault');
+  return new Refusal(isOutage(error) ? 'noDatabase' : 'serverFault');
 }
 
 export function startRefusing(reply, { status, details }) {

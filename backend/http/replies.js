@@ -37,6 +37,15 @@ export const map = objectOf({
   ),
 });
 
+/** The map's own serialiser, which splices each pin's count and distance into its stored JSON. */
+export function mapAsJson({ centre, pins }) {
+  const items = pins.map(
+    (pin) =>
+      `${pin.json.slice(0, -1)},"count":${pin.count},"distanceMetres":${pin.distanceMetres}}`,
+  );
+  return `{"centre":${JSON.stringify(centre)},"pins":[${items.join()}]}`;
+}
+
 export const tiles = objectOf({ url: orNull(text), credit: orNull(text) });
 export const places = objectOf({
   places: listOf(extend(point, { name: text, region: text, country: text })),

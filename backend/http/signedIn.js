@@ -1,5 +1,6 @@
 import { requiredLine } from '../../rules/fields.js';
-import { identifyCaller } from '../services/devices.js';
+import { Refusal } from '../refusal.js';
+import { identifyCaller, requireDevice } from '../services/devices.js';
 import { onlyOnce } from '../services/idempotency.js';
 import { parseInput } from './validation.js';
 
@@ -31,14 +32,20 @@ export function requireSignIn(scope, ctx) {
 
       const callerCtx = { ...ctx, ...request.caller };
       const key = replayable ? request.headers['idempotency-key'] : undefined;
-      const answered = await (key === undefined
-        ? answer(callerCtx)
-        : onlyOnce(
-            callerCtx,
-            parseInput(idempotencyKey, key),
-            [request.method, request.url, request.body],
-            answer,
-          ));
+      const answering =
+        key === undefined
+          ? answer(callerCtx)
+          : onlyOnce(
+              callerCtx,
+              parseInput(idempotencyKey, key),
+              [request.method, request.url, request.body],
+              answer,
+            );
+      const answered = await answering.catch(async (error) => {
+        // Another device may have deleted the family under this call, which is no fault.
+        if (!(error instanceof Refusal)) await requireDevice(ctx, callerCtx.deviceId);
+        throw error;
+      });
       reply.code(answered.status);
       return answered.body === null
         ? reply.send()

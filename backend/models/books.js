@@ -2,7 +2,7 @@ import { HOLDING_STATES } from '../../rules/loans.js';
 import { foldText } from '../../rules/text.js';
 import { countRows, lockRow } from './rows.js';
 
-function toRow({ authors, series, ...book }) {
+export function bookRow({ authors, series, ...book }) {
   if (authors !== undefined) book.authors = JSON.stringify(authors);
   if (series === undefined) return book;
   return { ...book, series, seriesFolded: series && foldText(series) };
@@ -29,10 +29,10 @@ const booksWithHolds = (db) =>
       ).as('held'),
     );
 
-export const insertBook = (db, book) => db.insertInto('books').values(toRow(book)).execute();
+export const insertBook = (db, book) => db.insertInto('books').values(bookRow(book)).execute();
 
 export const updateBook = (db, id, changes) =>
-  db.updateTable('books').set(toRow(changes)).where('id', '=', id).execute();
+  db.updateTable('books').set(bookRow(changes)).where('id', '=', id).execute();
 
 export const findBook = async (db, id) =>
   fromRow(await booksWithHolds(db).where('id', '=', id).executeTakeFirst());

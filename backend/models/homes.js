@@ -1,4 +1,3 @@
-import { sql } from 'kysely';
 import { boundsOfRange } from '../../rules/distance.js';
 
 // Stored with each home, so changing it needs a migration. About 1.1 km.
@@ -8,12 +7,15 @@ const bandOf = (lat) => Math.floor(lat * BANDS_PER_DEGREE);
 export const findHome = (db, familyId) =>
   db
     .selectFrom('familyPrivate')
-    .select(['homeLat as lat', 'homeLng as lng'])
+    .innerJoin('families', 'families.id', 'familyId')
+    .select(['homeLat as lat', 'homeLng as lng', 'publicLat', 'publicLng'])
     .where('familyId', '=', familyId)
     .executeTakeFirst();
 
-export function saveHome(db, familyId, { lat, lng }) {
-  const home = { homeLat: lat, homeLng: lng, band: bandOf(lat) };
+export const homeRow = ({ lat, lng }) => ({ homeLat: lat, homeLng: lng, band: bandOf(lat) });
+
+export function saveHome(db, familyId, point) {
+  const home = homeRow(point);
   return db
     .insertInto('familyPrivate')
     .values({ familyId, ...home })
@@ -21,37 +23,16 @@ export function saveHome(db, familyId, { lat, lng }) {
     .execute();
 }
 
-const containing = (text) => `%${text.replace(/[!%_]/g, '!$&')}%`;
-
-/** Families in the box around the range, each with its count of matching available books. */
-export function homesAround(db, home, { category, seriesFolded }) {
+/** A query on the homes in the box around the range of `home`. */
+export function homesAround(db, home) {
   const { south, north, spans } = boundsOfRange(home);
   const bands = Array.from(
     { length: bandOf(north) - bandOf(south) + 1 },
     (_, i) => bandOf(south) + i,
   );
-  const availableBooks = (query) =>
-    query
-      .selectFrom('books')
-      .select((books) => books.fn.countAll().as('total'))
-      .whereRef('books.familyId', '=', 'families.id')
-      .where('status', '=', 'available')
-      .$if(Boolean(category), (books) => books.where('category', '=', category))
-      .$if(Boolean(seriesFolded), (books) =>
-        books.where(sql`${sql.ref('seriesFolded')} like ${containing(seriesFolded)} escape '!'`),
-      );
-
-  const inSpan = ({ west, east }) =>
-    db
-      .selectFrom('familyPrivate')
-      .innerJoin('families', 'families.id', 'familyPrivate.familyId')
-      .select(['familyId', 'displayName', 'publicLat', 'publicLng', 'homeLat', 'homeLng'])
-      .select((query) => availableBooks(query).as('count'))
-      .where('band', 'in', bands)
-      .where((row) => row.between('homeLng', west, east))
-      .where((row) => row.between('homeLat', south, north));
-  return spans
-    .map(inSpan)
-    .reduce((all, next) => all.unionAll(next))
-    .execute();
+  return db
+    .selectFrom('familyPrivate')
+    .where('band', 'in', bands)
+    .where((row) => row.or(spans.map(({ west, east }) => row.between('homeLng', west, east))))
+    .where((row) => row.between('homeLat', south, north));
 }

@@ -16,10 +16,12 @@ export async function findSettings(db, familyId) {
     .selectFrom('settings')
     .selectAll()
     .where('familyId', '=', familyId)
-    .executeTakeFirstOrThrow();
-  return {
-    loanDays: row.loanDays,
-    notifyRequests: Boolean(row.notifyRequests),
-    notifyDue: Boolean(row.notifyDue),
-  };
+    .executeTakeFirst();
+  return (
+    row && {
+      loanDays: row.loanDays,
+      notifyRequests: Boolean(row.notifyRequests),
+      notifyDue: Boolean(row.notifyDue),
+    }
+  );
 }

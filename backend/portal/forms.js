@@ -1,5 +1,5 @@
 import { codeForm, deviceForm, emailForm, familyForm, replaceKeyForm } from './inputs.js';
-import { burstLimit } from '../http/burstLimit.js';
+import { signInLimit } from '../http/rateLimits.js';
 import { parseInput } from '../http/validation.js';
 import { Refusal } from '../refusal.js';
 import { registerFamily, replaceKey } from '../services/accounts.js';
@@ -72,7 +72,7 @@ const FORMS = {
 
 export async function formRoutes(app, { ctx }) {
   for (const [url, form] of Object.entries(FORMS)) {
-    app.post(url, { ...burstLimit, preHandler: app.csrfProtection }, async (request, reply) => {
+    app.post(url, { ...signInLimit, preHandler: app.csrfProtection }, async (request, reply) => {
       const { step, account } = await currentStep(ctx, request.visit);
       if (form.step && form.step !== step) {
         if (step === 'email') throw new Refusal('visitEnded');

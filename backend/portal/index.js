@@ -11,6 +11,8 @@ import { visitFor } from '../services/portalVisits.js';
 import { formRoutes } from './forms.js';
 import { pageRoutes, showCurrentStep, VISIT_COOKIE } from './pages.js';
 
+const NO_WAY_ON = ['notFound', 'notEncrypted', 'serverFault', 'noDatabase'];
+
 /** The parent portal: server-rendered pages that need no JavaScript. */
 export async function portal(app, { ctx }) {
   const cookieOptions = {
@@ -46,8 +48,7 @@ export async function portal(app, { ctx }) {
   app.setErrorHandler((error, request, reply) => {
     const refusal = asRefusal(error, ctx.log);
     startRefusing(reply, refusal);
-    if (['notFound', 'serverFault'].includes(refusal.code))
-      return reply.viewAsync('problem', { refusal });
+    if (NO_WAY_ON.includes(refusal.code)) return reply.viewAsync('problem', { refusal });
     return showCurrentStep(ctx, request, reply, { refusal, typed: request.body });
   });
   app.setNotFoundHandler(() => {

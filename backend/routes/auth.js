@@ -1,5 +1,5 @@
 import { deviceInput, keyInput, refreshInput } from '../../rules/inputs.js';
-import { burstLimit } from '../http/burstLimit.js';
+import { signInLimit } from '../http/rateLimits.js';
 import * as replies from '../http/replies.js';
 import { renewTokens } from '../services/devices.js';
 import { enterKey, lockSecondsLeft } from '../services/keyEntry.js';
@@ -7,13 +7,13 @@ import { enterKey, lockSecondsLeft } from '../services/keyEntry.js';
 export async function authRoutes(app, { ctx }) {
   app.post(
     '/auth/key',
-    { ...burstLimit, schema: { body: keyInput, response: { 200: replies.signedIn } } },
+    { ...signInLimit, schema: { body: keyInput, response: { 200: replies.signedIn } } },
     ({ body, ip }) => enterKey(ctx, body, ip),
   );
 
   app.post(
     '/auth/lock',
-    { ...burstLimit, schema: { body: deviceInput, response: { 200: replies.keyLock } } },
+    { ...signInLimit, schema: { body: deviceInput, response: { 200: replies.keyLock } } },
     async ({ body, ip }) => ({ retryAfterSeconds: await lockSecondsLeft(ctx, body.deviceId, ip) }),
   );
 

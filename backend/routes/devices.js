@@ -1,5 +1,5 @@
 import { ownKeyInput, pushTokenInput } from '../../rules/inputs.js';
-import { burstLimit } from '../http/burstLimit.js';
+import { signInLimit } from '../http/rateLimits.js';
 import * as replies from '../http/replies.js';
 import { pushStatus, setPushToken, signOutDevices } from '../services/devices.js';
 import { confirmOwnKey } from '../services/keyEntry.js';
@@ -13,7 +13,7 @@ export async function deviceRoutes(app) {
   app.post(
     '/auth/confirm-key',
     {
-      config: { ...burstLimit.config, replayable: false },
+      config: { ...signInLimit.config, replayable: false },
       schema: { body: ownKeyInput, response: { 204: replies.nothing } },
     },
     (ctx, { body, ip }) => confirmOwnKey(ctx, body.key, ip),

@@ -22,7 +22,10 @@ export async function neighbourRoutes(app) {
 
   app.get(
     '/map',
-    { schema: { querystring: shelfFilterInput, response: { 200: replies.map } } },
+    {
+      schema: { querystring: shelfFilterInput, response: { 200: replies.map } },
+      serializerCompiler: () => replies.mapAsJson,
+    },
     (ctx, { query }) => neighbourhoodMap(ctx, query),
   );
 

@@ -2,6 +2,7 @@ import websocket from '@fastify/websocket';
 import { LIMITS } from '../../rules/limits.js';
 import { SECOND } from '../../rules/time.js';
 import { asRefusal } from '../http/errors.js';
+import { READY } from '../news.js';
 import { Refusal } from '../refusal.js';
 import { identifyCaller, requireDevice } from '../services/devices.js';
 
@@ -30,8 +31,9 @@ function keepAlive(socket) {
 
 async function listen(ctx, socket, frame, refuse) {
   const { familyId, deviceId } = await identifyCaller(ctx, tokenIn(frame));
+  const { listeners } = ctx.news;
   if (socket.readyState !== socket.OPEN) return;
-  if (ctx.news.listenerCount(familyId) >= LIMITS.socketsPerFamily)
+  if (listeners.listenerCount(familyId) >= LIMITS.socketsPerFamily)
     throw new Refusal('tooManyRequests');
 
   // The device is checked before each frame, so a removed one hears nothing more.
@@ -39,9 +41,9 @@ async function listen(ctx, socket, frame, refuse) {
     ctx.inBackground(() =>
       requireDevice(ctx, deviceId).then(() => news && socket.send(JSON.stringify(news)), refuse),
     );
-  ctx.news.on(familyId, pass);
-  socket.on('close', () => ctx.news.off(familyId, pass));
-  socket.send(JSON.stringify({ type: 'ready' }));
+  listeners.on(familyId, pass);
+  socket.on('close', () => listeners.off(familyId, pass));
+  pass(READY);
 }
 
 export async function socketRoutes(app, { ctx }) {

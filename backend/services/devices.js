@@ -39,8 +39,8 @@ function deviceIdIn(ctx, refreshToken) {
 export const signOutDevices = (outer, match) =>
   inTransaction(outer, async (ctx) => {
     const devices = await deleteDevices(ctx.db, match);
-    // With no news to pass on, each of the family's sockets just checks its own device.
-    if (devices.length) ctx.afterCommit(({ news }) => news.emit(devices[0].familyId));
+    // With no frame to pass on, each of the family's sockets just checks its own device.
+    if (devices.length) await ctx.news.tell(ctx, devices[0].familyId);
     return devices;
   });
 

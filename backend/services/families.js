@@ -1,5 +1,7 @@
 import { childrenOf } from '../models/children.js';
 import { findFamily, updateFamily } from '../models/families.js';
+import { drawPins } from '../models/pins.js';
+import { inTransaction } from '../transaction.js';
 import { withDates } from './dates.js';
 import { refuseUnfitText } from './publicText.js';
 
@@ -13,8 +15,11 @@ export const ownFamily = async (ctx) => ({
   children: await childrenOf(ctx.db, ctx.familyId),
 });
 
-export async function renameFamily(ctx, { displayName }) {
+export function renameFamily(outer, { displayName }) {
   refuseUnfitText({ displayName });
-  await updateFamily(ctx.db, ctx.familyId, { displayName });
-  return ownFamily(ctx);
+  return inTransaction(outer, async (ctx) => {
+    await updateFamily(ctx.db, ctx.familyId, { displayName });
+    await drawPins(ctx.db, [ctx.familyId]);
+    return ownFamily(ctx);
+  });
 }

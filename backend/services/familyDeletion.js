@@ -42,7 +42,7 @@ export const deleteFamily = (outer) =>
 
     // Neighbours' drafts are hidden from this family, so they are not among its open loans.
     const drafts = await openLoansWhere(db, { lenderFamilyId: familyId, state: 'draft' });
-    for (const loan of [...open, ...drafts]) announceLoan(ctx, loan, 'loan');
+    for (const loan of [...open, ...drafts]) await announceLoan(ctx, loan, 'loan');
     await deleteRepliesNaming(db, partnersOf(db, familyId), familyId);
     await deleteBuckets(
       db,

@@ -2,6 +2,7 @@ import { distanceInRange } from '../../rules/distance.js';
 import { publicPointFor } from '../../rules/grid.js';
 import { lockFamily, updateFamily } from '../models/families.js';
 import { findHome, saveHome } from '../models/homes.js';
+import { drawPins } from '../models/pins.js';
 import { inTransaction } from '../transaction.js';
 import { bucketsFor, spendAttempt } from './throttle.js';
 
@@ -24,6 +25,7 @@ export const setHome = (outer, home) =>
     const publicPoint = { publicLat: pin.lat, publicLng: pin.lng };
     await saveHome(db, familyId, home);
     await updateFamily(db, familyId, publicPoint);
+    await drawPins(db, [familyId]);
     return publicPoint;
   });
 

@@ -49,6 +49,6 @@ export const sendPreset = (outer, loanId, { presetCode, at, point }) =>
       point,
       createdAt,
     });
-    announceLoan(ctx, loan, 'message');
+    await announceLoan(ctx, loan, 'message');
     return (await messagesOf(db, loanId)).at(-1);
   });

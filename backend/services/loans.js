@@ -4,6 +4,7 @@ import { DAY } from '../../rules/time.js';
 import { lockBook, updateBook } from '../models/books.js';
 import { lockChild } from '../models/children.js';
 import { appendEvent, insertLoan, openLoansWhere, updateLoan } from '../models/loans.js';
+import { drawPins } from '../models/pins.js';
 import { found, Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 import { distanceTo } from './homes.js';
@@ -47,10 +48,15 @@ export const draftLoan = (outer, { bookId, borrowerChildId }) =>
       updatedAt: now,
     };
     await insertLoan(ctx.db, loan);
-    announceLoan(ctx, loan, 'loan');
+    await announceLoan(ctx, loan, 'loan');
     await appendEvent(ctx.db, id, { state: 'draft', by: 'borrower', createdAt: now });
     return loanDetail(ctx, id);
   });
+
+async function setBookStatus(db, loan, status) {
+  await updateBook(db, loan.bookId, { status });
+  await drawPins(db, [loan.lenderFamilyId]);
+}
 
 /** What arriving in a state involves. Each gives the further columns to set on the loan. */
 const ON_ARRIVAL = {
@@ -59,11 +65,11 @@ const ON_ARRIVAL = {
     return { ...copyOf(book), requestedAt: now };
   },
   async handedOver({ db }, { loan, now }) {
-    await updateBook(db, loan.bookId, { status: 'onLoan' });
+    await setBookStatus(db, loan, 'onLoan');
     return { handoverScanAt: now, dueAt: now + loan.loanDays * DAY };
   },
   async returned({ db }, { loan, now }) {
-    await updateBook(db, loan.bookId, { status: 'available' });
+    await setBookStatus(db, loan, 'available');
     return { returnScanAt: now };
   },
 };
@@ -80,7 +86,7 @@ async function recordStep(ctx, loan, changes, event) {
   await updateLoan(ctx.db, loan.id, { ...changes, updatedAt: event.createdAt });
   await appendEvent(ctx.db, loan.id, event);
   if (changed.state !== loan.state) await planReminders(ctx, changed);
-  announceLoan(ctx, changed, 'loan');
+  await announceLoan(ctx, changed, 'loan');
 }
 
 export const moveLoan = (outer, id, move) =>

@@ -2,43 +2,45 @@ import { distanceInRange } from '../../rules/distance.js';
 import { foldText } from '../../rules/text.js';
 import { booksOf } from '../models/books.js';
 import { findFamily } from '../models/families.js';
-import { findHome, homesAround } from '../models/homes.js';
+import { findHome } from '../models/homes.js';
+import { drawPins, familiesWithoutPins, pinsAround } from '../models/pins.js';
 import { findSettings } from '../models/settings.js';
-import { Refusal } from '../refusal.js';
+import { found, Refusal } from '../refusal.js';
+import { inTransaction } from '../transaction.js';
 import { distanceTo } from './homes.js';
+
+const PINS_AT_A_TIME = 500;
 
 export async function neighbourhoodMap({ db, familyId }, { category, series }) {
   const home = await findHome(db, familyId);
   if (!home) throw new Refusal('homeNeeded');
 
-  const families = await homesAround(db, home, {
-    category,
-    seriesFolded: series && foldText(series),
-  });
-  const { publicLat, publicLng } = await findFamily(db, familyId);
+  const filter = { category, seriesFolded: series && foldText(series) };
+  const around = await pinsAround(db, familyId, home, filter);
+  for (const pin of around) pin.distanceMetres = distanceInRange(home, pin);
   const isFiltered = Boolean(category || series);
-  const pins = families
-    .filter((family) => family.familyId !== familyId && (family.count > 0 || !isFiltered))
-    .map((family) => ({
-      familyId: family.familyId,
-      displayName: family.displayName,
-      lat: family.publicLat,
-      lng: family.publicLng,
-      count: family.count,
-      distanceMetres: distanceInRange(home, { lat: family.homeLat, lng: family.homeLng }),
-    }))
-    .filter((pin) => pin.distanceMetres !== null)
+  const pins = around
+    .filter((pin) => pin.distanceMetres !== null && (pin.count > 0 || !isFiltered))
     // The database's order follows the stored homes, and would give them away.
-    .sort((a, b) => a.distanceMetres - b.distanceMetres || (a.familyId < b.familyId ? -1 : 1));
-  return { centre: { lat: publicLat, lng: publicLng }, pins };
+    .sort((a, b) => a.distanceMetres - b.distanceMetres || a.idStart - b.idStart);
+  return { centre: { lat: home.publicLat, lng: home.publicLng }, pins };
+}
+
+/** At start, for the homes that an upgrade has left without one. */
+export async function drawMissingPins(ctx) {
+  const familyIds = await familiesWithoutPins(ctx.db);
+  while (familyIds.length) {
+    const batch = familyIds.splice(0, PINS_AT_A_TIME);
+    await inTransaction(ctx, ({ db }) => drawPins(db, batch));
+  }
 }
 
 export async function neighbourShelf(ctx, familyId) {
   const distanceMetres = await distanceTo(ctx, familyId);
   if (distanceMetres === null) throw new Refusal('notFound');
 
-  const { displayName } = await findFamily(ctx.db, familyId);
-  const { loanDays } = await findSettings(ctx.db, familyId);
+  const { displayName } = found(await findFamily(ctx.db, familyId));
+  const { loanDays } = found(await findSettings(ctx.db, familyId));
   const books = await booksOf(ctx.db, familyId);
   return {
     family: { id: familyId, displayName, loanDays, distanceMetres },

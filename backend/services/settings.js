@@ -1,8 +1,9 @@
 import { lockFamily } from '../models/families.js';
 import { findSettings, saveSettings } from '../models/settings.js';
+import { found } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 
-export const ownSettings = ({ db, familyId }) => findSettings(db, familyId);
+export const ownSettings = async ({ db, familyId }) => found(await findSettings(db, familyId));
 
 export const changeSettings = (outer, changes) =>
   inTransaction(outer, async (ctx) => {

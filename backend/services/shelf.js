@@ -11,6 +11,7 @@ import {
 } from '../models/books.js';
 import { lockChild } from '../models/children.js';
 import { lockFamily } from '../models/families.js';
+import { drawPins } from '../models/pins.js';
 import { found, Refusal } from '../refusal.js';
 import { inTransaction } from '../transaction.js';
 import { cancelDraftsOf } from './loans.js';
@@ -38,11 +39,14 @@ export function addBook(outer, details) {
       status: 'available',
       createdAt: clock(),
     });
+    await drawPins(db, [familyId]);
     return findBook(db, id);
   });
 }
 
 async function lockOwnBook({ db, familyId }, id) {
+  // A first home may be on its way, and its pin must count this change.
+  await lockFamily(db, familyId);
   const book = await lockBook(db, id);
   return found(book?.familyId === familyId && book);
 }
@@ -60,6 +64,7 @@ export const editBook = (outer, id, edits) =>
       ? (ctx.catalogue.recall(edits.isbn)?.coverUrl ?? null)
       : book.coverUrl;
     await updateBook(ctx.db, id, { ...edits, coverUrl });
+    await drawPins(ctx.db, [ctx.familyId]);
     return findBook(ctx.db, id);
   });
 
@@ -69,4 +74,5 @@ export const removeBook = (outer, id) =>
     if (book.held) throw new Refusal('bookHeldNotDeleted');
     await cancelDraftsOf(ctx, id);
     await deleteBook(ctx.db, id);
+    await drawPins(ctx.db, [ctx.familyId]);
   });

@@ -1,28 +1,14 @@
 import assert from 'node:assert/strict';
-import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
 import path from 'node:path';
 import { test } from 'node:test';
-import { runCommand, startServer } from './support/commandLine.js';
+import { readConfig } from '../config.js';
+import { runCommand, serverFor, worldThrough } from './support/commandLine.js';
 import { succeeded } from './support/families.js';
-import { freshStorage } from './support/storage.js';
+import { freePort } from './support/postgresCluster.js';
+import { settingsFor } from './support/storage.js';
 
-async function settingsFor(t, postgres) {
-  const { env, erase } = await freshStorage(postgres);
-  t.after(erase);
-  return env;
-}
-
-async function serverFor(t, args, env) {
-  const server = await startServer(args, env);
-  t.after(() => server.stop());
-  return server;
-}
-
-const signIn = (server, key) =>
-  succeeded(
-    server.call('POST', '/auth/key', { body: { key, deviceId: randomUUID(), platform: 'web' } }),
-  );
+const signIn = (server, key) => succeeded(worldThrough(server.call).enterKey(key));
 
 const ADD_FAMILY = ['add-family', '--email', ' Parent@Example.org', '--name', 'Maple House'];
 
@@ -72,7 +58,17 @@ test('with no SMTP_URL a code goes to the terminal and the data folder, never th
 test('a setting that is unsafe or wrong stops the start with a sentence that names it', async (t) => {
   const env = await settingsFor(t, false);
   const faults = [
-    [{ HOST: '0.0.0.0' }, 'SMTP_URL'],
+    [{ HOST: '0.0.0.0', SMTP_URL: 'smtp://127.0.0.1' }, 'HOST'],
+    [{ HOST: '0.0.0.0', TRUSTED_PROXIES: '127.0.0.1' }, 'SMTP_URL'],
+    [{ PUBLIC_URL: 'http://books.example' }, 'PUBLIC_URL'],
+    [{ TLS_CERT: import.meta.filename }, 'TLS_KEY'],
+    [{ TLS_KEY: import.meta.filename }, 'TLS_CERT'],
+    [{ TLS_CERT: import.meta.filename, TLS_KEY: import.meta.filename }, 'TLS_CERT'],
+    [{ DATA_DIR: import.meta.filename }, 'DATA_DIR'],
+    [
+      { DATABASE_URL: `postgres://127.0.0.1:${await freePort()}/x`, SERVER_SECRET: 'x'.repeat(32) },
+      'DATABASE_URL',
+    ],
     [{ PUBLIC_URL: 'https://books.example' }, 'SMTP_URL'],
     [{ TRUSTED_PROXIES: '127.0.0.1' }, 'SMTP_URL'],
     [{ TRUSTED_PROXIES: '1' }, 'TRUSTED_PROXIES'],
@@ -88,6 +84,15 @@ test('a setting that is unsafe or wrong stops the start with a sentence that nam
       assert.match(stderr, new RegExp(`^${name} .*\\.\n$`));
     }),
   );
+});
+
+test('--help names every command and setting', async () => {
+  const { stdout } = await runCommand(['--help']);
+  const settings = Object.keys(readConfig({})).map((name) =>
+    name.replace(/[A-Z]/g, '_$&').toUpperCase(),
+  );
+  for (const name of ['serve', 'demo', 'add-family', 'backup', 'restore', ...settings])
+    assert.match(stdout, new RegExp(`^  ${name} +\\S`, 'm'));
 });
 
 test('the secret and the database are owner-only, and a lost or changed secret stops the start', async (t) => {

@@ -110,3 +110,12 @@ test('rude words and contact details are caught, and innocent titles and names p
   }
   assert.equal(verdictOn('Call 8675309', { title: 'call 8675309' }), 'fine');
 });
+
+test('a series that folds to many times its length is stored whole, and found', async (t) => {
+  const { lender, borrower } = await twoNeighbours(await worldFor(t));
+  // It folds to 6,600 bytes, which fit in a PostgreSQL index only by compression.
+  const series = '\uFDFA'.repeat(LIMITS.series);
+
+  assert.equal((await lender.shelve({ ...GRUFFALO, series })).series, series);
+  assert.equal((await borrower.get(`/map?series=${encodeURIComponent(series)}`)).pins.length, 1);
+});

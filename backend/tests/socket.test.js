@@ -1,33 +1,15 @@
 import assert from 'node:assert/strict';
-import { once } from 'node:events';
 import { test } from 'node:test';
-import { WebSocket } from 'ws';
 import { MINUTE } from '../../rules/time.js';
 import { joinFamily, loanIn, neighboursFor, succeeded } from './support/families.js';
+import { firstFrameOf, openSocket } from './support/socket.js';
 
 async function connect(world, firstFrame) {
-  const socket = new WebSocket(`${(world.url ?? (await world.listen())).replace('http', 'ws')}/ws`);
-  const frames = [];
-  socket.on('message', (frame) => frames.push(JSON.parse(frame)));
-  const closed = once(socket, 'close').then(([code]) => code);
-  await once(socket, 'open');
-  if (firstFrame !== undefined) {
-    socket.send(firstFrame);
-    await Promise.race([once(socket, 'message'), closed]);
-  }
-
-  /** The pong follows every frame that the server has sent so far. */
-  async function heard() {
-    await world.ctx.settled();
-    socket.ping();
-    await Promise.race([once(socket, 'pong'), closed]);
-    return frames.splice(0).filter(({ type }) => type !== 'ready');
-  }
-  return { closed, heard };
+  const socket = await openSocket(world.url ?? (await world.listen()), firstFrame);
+  return { ...socket, heard: () => world.ctx.settled().then(socket.heard) };
 }
 
-const connectAs = (world, { accessToken }) =>
-  connect(world, JSON.stringify({ token: accessToken }));
+const connectAs = (world, family) => connect(world, firstFrameOf(family));
 
 test('changes and messages reach the two families, a draft only its own, and nobody else', async (t) => {
   const { world, lender, borrower } = await neighboursFor(t);
@@ -82,5 +64,5 @@ test('a bad first frame closes the socket with a code that says why', async (t) 
     assert.equal(await (await connect(world, frame)).closed, code);
   world.pass(10 * MINUTE);
   assert.equal(await (await connectAs(world, lender)).closed, 4401);
-  assert.equal(world.ctx.news.listenerCount(lender.familyId), 0);
+  assert.equal(world.ctx.news.listeners.listenerCount(lender.familyId), 0);
 });

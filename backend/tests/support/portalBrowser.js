@@ -37,7 +37,11 @@ export function portalBrowser(world, { ip } = {}) {
       return load(`/portal${path}`, {
         method: 'POST',
         headers: { 'content-type': 'application/x-www-form-urlencoded' },
-        payload: new URLSearchParams({ _csrf: browser.csrf, ...fields }).toString(),
+        payload: new URLSearchParams(
+          Array.isArray(fields)
+            ? [['_csrf', browser.csrf], ...fields]
+            : { _csrf: browser.csrf, ...fields },
+        ).toString(),
       });
     },
 

@@ -16,6 +16,8 @@ export async function openWorld({
   now = Date.UTC(2027, 2, 1, 9),
   postgres,
   preload,
+  // Tests name other addresses as their source, with no TLS.
+  allowPlainHttp = true,
 } = {}) {
   const storage = await freshStorage(postgres);
   await preload?.(storage.env);
@@ -30,7 +32,7 @@ export async function openWorld({
   async function start() {
     const log = createLog('debug', { write: (line) => world.logLines.push(line) });
     world.ctx = await openContext(readConfig(world.env), { log, clock: () => world.now });
-    world.app = await buildApp(world.ctx);
+    world.app = await buildApp(world.ctx, { allowPlainHttp });
   }
 
   async function stop() {
