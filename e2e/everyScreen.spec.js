@@ -1,4 +1,3 @@
-import axe from 'axe-core';
 import {
   joinFamily,
   loanIn,
@@ -9,38 +8,17 @@ import {
 import { STAND_IN_BOOKS } from '../backend/catalogue/standIn.js';
 import { stepFrom } from '../rules/distance.js';
 import { DAY } from '../rules/time.js';
-import { expect, test } from './support/fixtures.js';
+import { test } from './support/fixtures.js';
+import { inspect } from './support/inspect.js';
 
 const SIZES = { dark: { width: 390, height: 844 }, light: { width: 320, height: 640 } };
-
-/** Saves a picture under test-results, and checks the screen for access faults and overflow. */
-async function inspect({ page }, name, scheme) {
-  await expect(page.getByRole('progressbar')).toHaveCount(0);
-  await page.evaluate(() =>
-    Promise.all([
-      document.fonts.ready,
-      ...document.getAnimations().map((motion) => motion.finished),
-    ]),
-  );
-  await page.screenshot({ path: `test-results/screens/${scheme}-${name}.png` });
-
-  await page.evaluate(axe.source);
-  const { violations } = await page.evaluate(() => window.axe.run());
-  const serious = violations.filter(({ impact }) => ['serious', 'critical'].includes(impact));
-  expect
-    .soft(serious.map(({ id, nodes }) => `${name} ${id}: ${nodes[0].html.slice(0, 200)}`))
-    .toEqual([]);
-  expect
-    .soft(await page.evaluate(() => document.documentElement.scrollWidth), name)
-    .toBe(SIZES[scheme].width);
-}
 
 async function phoneIn(scheme, newPhone) {
   const phone = await newPhone({ viewport: SIZES[scheme], colorScheme: scheme, at: PARK });
   await phone.context.addInitScript(() => localStorage.setItem('appearance', 'auto'));
   async function check(name, text) {
     await phone.sees(text);
-    await inspect(phone, name, scheme);
+    await inspect(phone, `${scheme}-${name}`);
   }
   return { ...phone, check };
 }
@@ -78,6 +56,7 @@ for (const scheme of Object.keys(SIZES)) {
       '': 'Devices signed in',
       'lost-key': 'Replace your key?',
       privacy: 'What other families see',
+      nowhere: 'could not be found',
     })) {
       await page.goto(`${world.url}/portal/${path}`);
       await check(`portal-${path || 'account'}`, text);
@@ -113,7 +92,11 @@ for (const scheme of Object.keys(SIZES)) {
   test(`the lending screens pass axe and fit, ${scheme}`, async ({ world, newPhone }) => {
     const { lender, borrower } = await twoNeighbours(world);
     const books = STAND_IN_BOOKS.map(stocked);
-    const third = await joinFamily(world, { name: 'Comet Crew', north: 1100, east: 1500 });
+    const third = await joinFamily(world, {
+      name: 'Comet Crew Featherstonehaughs',
+      north: 1100,
+      east: 1500,
+    });
     for (const n of [4, 9, 15]) await lender.shelve(books[n]);
     for (const n of [1, 17]) await borrower.shelve(books[n]);
     await third.shelve(books[6]);
@@ -122,7 +105,11 @@ for (const scheme of Object.keys(SIZES)) {
     await lender.say(loan, 'meetHere', { point: stepFrom(PARK, { east: 400 }) });
     await borrower.say(loan, 'thatWorks');
     await loanIn('draft', { lender, borrower }, NO_ISBN);
-    await loanIn('requested', { lender: borrower, borrower: third }, books[13]);
+    await loanIn(
+      'requested',
+      { lender: borrower, borrower: third },
+      { ...books[13], title: 'Der satanarchäolügenialkohöllische Wunschpunsch' },
+    );
     await loanIn('handedOver', { lender: borrower, borrower: lender }, books[7]);
 
     const phone = await phoneIn(scheme, newPhone);
@@ -141,8 +128,8 @@ for (const scheme of Object.keys(SIZES)) {
     await phone.tap('Add a child');
     await check('add-child', 'Save child');
     await phone.openApp('shelf');
-    await check('shelf', 'Matilda');
-    await open(/^Matilda/);
+    await check('shelf', 'Wunschpunsch');
+    await open(/Wunschpunsch/);
     await check('edit-book', 'Delete book');
     await phone.tap('Back');
     await phone.goTo('Requests');

@@ -1,12 +1,12 @@
 import Ionicons from '@expo/vector-icons/Ionicons';
 import { useFonts } from 'expo-font';
 import { useEffect, useState } from 'react';
-import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Provider } from 'react-redux';
 import Toasts from './src/components/Toasts';
 import { ConfirmProvider } from './src/context/confirm';
 import { GrownUpProvider } from './src/context/grownUp';
+import GestureRoot from './src/device/GestureRoot';
 import AppNavigation from './src/navigation/AppNavigation';
 import { createStore } from './src/store';
 import { connectToDevice } from './src/store/connectToDevice';
@@ -18,7 +18,7 @@ export default function App() {
   useEffect(() => connectToDevice(store), [store]);
 
   return (
-    <GestureHandlerRootView>
+    <GestureRoot>
       <SafeAreaProvider>
         <Provider store={store}>
           <ConfirmProvider>
@@ -29,6 +29,6 @@ export default function App() {
           <Toasts />
         </Provider>
       </SafeAreaProvider>
-    </GestureHandlerRootView>
+    </GestureRoot>
   );
 }

@@ -23,6 +23,7 @@ export const anyText = (label, most) =>
 const line = (label, most) =>
   v.pipe(
     v.string(`${label} must be text.`),
+    v.metadata({ maxLength: most }),
     v.transform(tidyText),
     v.check((text) => [...text].length <= most, `${label} can have up to ${most} characters.`),
   );

@@ -1,4 +1,7 @@
 // Allow-lists: the serialiser drops every field that is not named here.
+import { AGE_BANDS, CATEGORIES } from '../../rules/inputs.js';
+import { LOAN_STATES } from '../../rules/loans.js';
+import { PRESETS } from '../../rules/presets.js';
 
 const text = { type: 'string' };
 const integer = { type: 'integer' };
@@ -7,10 +10,30 @@ const flag = { type: 'boolean' };
 const time = { type: 'string', format: 'date-time' };
 const orNull = (schema) => ({ ...schema, nullable: true });
 const listOf = (items) => ({ type: 'array', items });
-const objectOf = (properties) => ({ type: 'object', properties });
+const oneOf = (options) => ({ ...text, enum: options });
+const onlyIf = (description, schema) => ({ ...schema, description: `Only if ${description}.` });
+const objectOf = (properties) => ({
+  type: 'object',
+  properties,
+  required: Object.keys(properties).filter((name) => !properties[name].description),
+});
 const extend = (schema, properties) => objectOf({ ...schema.properties, ...properties });
 
+const category = oneOf(CATEGORIES);
+const state = oneOf(LOAN_STATES);
+const role = oneOf(['lender', 'borrower']);
+const presetCode = oneOf(Object.keys(PRESETS));
+
 export const nothing = { type: 'null' };
+export const picture = { content: { 'image/jpeg': { schema: { ...text, format: 'binary' } } } };
+export const refusal = objectOf({
+  error: text,
+  code: text,
+  field: onlyIf('one field is at fault', text),
+  retryAfterSeconds: onlyIf('waiting will help', integer),
+  loanIds: onlyIf('loans block a deletion', listOf(text)),
+});
+
 export const health = objectOf({ status: text });
 
 const familySummary = objectOf({ id: text, displayName: text, homeSet: flag });
@@ -21,7 +44,12 @@ export const keyLock = objectOf({ retryAfterSeconds: integer });
 export const pushStatus = objectOf({ reachedByPush: flag });
 export const settings = objectOf({ loanDays: integer, notifyRequests: flag, notifyDue: flag });
 
-export const child = objectOf({ id: text, familyId: text, nickname: text, ageBand: text });
+export const child = objectOf({
+  id: text,
+  familyId: text,
+  nickname: text,
+  ageBand: oneOf(AGE_BANDS),
+});
 export const publicPoint = objectOf({ publicLat: orNull(number), publicLng: orNull(number) });
 export const ownFamily = extend(familySummary, {
   ...publicPoint.properties,
@@ -62,8 +90,8 @@ export const catalogueResult = objectOf({
 const sharedBook = extend(catalogueResult, {
   id: text,
   familyId: text,
-  category: text,
-  status: text,
+  category,
+  status: oneOf(['available', 'hidden', 'onLoan']),
   reserved: flag,
 });
 export const ownBook = extend(sharedBook, { ownerChildId: text, createdAt: time });
@@ -78,18 +106,18 @@ const loan = objectOf({
   bookId: orNull(text),
   title: text,
   isbn: orNull(text),
-  category: text,
+  category,
   coverUrl: orNull(text),
   lenderFamilyId: text,
   borrowerFamilyId: text,
-  borrowerChildId: orNull(text),
-  role: text,
+  borrowerChildId: onlyIf('the reader is the borrower', orNull(text)),
+  role,
   otherFamilyName: text,
-  state: text,
+  state,
   tappedBy: orNull(text),
   loanDays: integer,
   overdue: flag,
-  actions: listOf(text),
+  actions: listOf(state),
   dueAt: orNull(time),
   handoverScanAt: orNull(time),
   returnScanAt: orNull(time),
@@ -102,14 +130,12 @@ export const message = extend(plan, {
   id: text,
   loanId: text,
   fromFamilyId: text,
-  presetCode: text,
+  presetCode,
   createdAt: time,
 });
 export const loanDetail = extend(loan, {
   plan,
-  presets: listOf(text),
+  presets: listOf(presetCode),
   messages: listOf(message),
-  events: listOf(
-    objectOf({ state: text, by: text, proof: orNull(text), waits: flag, createdAt: time }),
-  ),
+  events: listOf(objectOf({ state, by: role, proof: orNull(text), waits: flag, createdAt: time })),
 });

@@ -22,6 +22,7 @@ export function requireSignIn(scope, ctx) {
   scope.addHook('onRoute', (route) => {
     const { handler, config: { replayable = !['GET', 'HEAD'].includes(route.method) } = {} } =
       route;
+    route.config = { ...route.config, signedIn: true, replayable };
     const status = Number(Object.keys(route.schema.response)[0]);
 
     route.handler = async (request, reply) => {

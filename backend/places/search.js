@@ -9,17 +9,35 @@ const MOST_WORDS = 8;
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
 
 async function buildGazetteer() {
-  const [text] = await once(new Worker(new URL('buildGazetteer.js', import.meta.url)), 'message');
-  return Buffer.from(text);
+  const [bytes] = await once(new Worker(new URL('buildGazetteer.js', import.meta.url)), 'message');
+  return Buffer.from(bytes.buffer);
 }
 
 let gazetteer;
 
+function lineAround(lines, offset) {
+  const start = offset && lines.lastIndexOf('\n', offset - 1) + 1;
+  const next = lines.indexOf('\n', offset) + 1;
+  return { start, next, text: lines.toString('utf8', start, next - 1) };
+}
+
+/** A binary search, for the offset of the first line that does not sort before `text`. */
+function firstLineFrom(lines, text) {
+  let [low, high] = [0, lines.length];
+  while (low < high) {
+    const line = lineAround(lines, (low + high) >> 1);
+    if (line.text < text) low = line.next;
+    else high = line.start;
+  }
+  return low;
+}
+
 function* placesStartingWith(lines, start) {
-  for (let at = lines.indexOf(`\n${start}`); at >= 0; at = lines.indexOf(`\n${start}`, at + 1)) {
-    const [, name, region, code, lat, lng] = lines
-      .toString('utf8', at + 1, lines.indexOf('\n', at + 1))
-      .split('\t');
+  for (let at = firstLineFrom(lines, start); at < lines.length;) {
+    const { text, next } = lineAround(lines, at);
+    if (!text.startsWith(start)) return;
+    at = next;
+    const [, name, region, code, lat, lng] = text.split('\t');
     yield {
       name,
       region,

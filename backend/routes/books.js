@@ -10,11 +10,23 @@ export async function bookRoutes(app, { catalogue }) {
     if (body.isbn) await catalogue.refresh(body.isbn);
   }
 
-  app.get('/books', { schema: { response: { 200: replies.ownShelf } } }, ownShelf);
+  app.get(
+    '/books',
+    {
+      schema: {
+        summary: 'The family’s own books, newest first',
+        response: { 200: replies.ownShelf },
+      },
+    },
+    ownShelf,
+  );
 
   app.post(
     '/books',
-    { preHandler, schema: { body: bookInput, response: { 201: replies.ownBook } } },
+    {
+      preHandler,
+      schema: { summary: 'Add a book', body: bookInput, response: { 201: replies.ownBook } },
+    },
     (ctx, { body }) => addBook(ctx, body),
   );
 
@@ -22,20 +34,31 @@ export async function bookRoutes(app, { catalogue }) {
     '/books/:id',
     {
       preHandler,
-      schema: { params: idInPath, body: bookEditInput, response: { 200: replies.ownBook } },
+      schema: {
+        summary: 'Edit, hide or show a book',
+        params: idInPath,
+        body: bookEditInput,
+        response: { 200: replies.ownBook },
+      },
     },
     (ctx, { params, body }) => editBook(ctx, params.id, body),
   );
 
   app.delete(
     '/books/:id',
-    { schema: { params: idInPath, response: { 204: replies.nothing } } },
+    { schema: { summary: 'Delete a book', params: idInPath, response: { 204: replies.nothing } } },
     (ctx, { params }) => removeBook(ctx, params.id),
   );
 
   app.get(
     '/catalogue/:isbn',
-    { schema: { params: record({ isbn }), response: { 200: replies.catalogueResult } } },
+    {
+      schema: {
+        summary: 'Look a book up',
+        params: record({ isbn }),
+        response: { 200: replies.catalogueResult },
+      },
+    },
     async (ctx, { params }) => found(await ctx.catalogue.lookUp(params.isbn)),
   );
 }

@@ -5,8 +5,10 @@ import { pushStatus, setPushToken, signOutDevices } from '../services/devices.js
 import { confirmOwnKey } from '../services/keyEntry.js';
 
 export async function deviceRoutes(app) {
-  app.post('/auth/sign-out', { schema: { response: { 204: replies.nothing } } }, (ctx) =>
-    signOutDevices(ctx, { id: ctx.deviceId }),
+  app.post(
+    '/auth/sign-out',
+    { schema: { summary: 'Sign this device out', response: { 204: replies.nothing } } },
+    (ctx) => signOutDevices(ctx, { id: ctx.deviceId }),
   );
 
   // Not replayable: a kept reply would roll back the failure that the lockout has to count.
@@ -14,16 +16,35 @@ export async function deviceRoutes(app) {
     '/auth/confirm-key',
     {
       config: { ...signInLimit.config, replayable: false },
-      schema: { body: ownKeyInput, response: { 204: replies.nothing } },
+      schema: {
+        summary: 'Check that a key is this family’s own',
+        body: ownKeyInput,
+        response: { 204: replies.nothing },
+      },
     },
     (ctx, { body, ip }) => confirmOwnKey(ctx, body.key, ip),
   );
 
-  app.get('/device', { schema: { response: { 200: replies.pushStatus } } }, pushStatus);
+  app.get(
+    '/device',
+    {
+      schema: {
+        summary: 'Whether push messages reach this device',
+        response: { 200: replies.pushStatus },
+      },
+    },
+    pushStatus,
+  );
 
   app.put(
     '/device',
-    { schema: { body: pushTokenInput, response: { 204: replies.nothing } } },
+    {
+      schema: {
+        summary: 'Set or clear this device’s push token',
+        body: pushTokenInput,
+        response: { 204: replies.nothing },
+      },
+    },
     (ctx, { body }) => setPushToken(ctx, body.pushToken),
   );
 }

@@ -6,29 +6,64 @@ import { draftLoan, moveLoan } from '../services/loans.js';
 import { loanDetail, loanList } from '../services/loanViews.js';
 
 export async function loanRoutes(app) {
-  app.get('/loans', { schema: { response: { 200: replies.loanList } } }, loanList);
+  app.get(
+    '/loans',
+    {
+      schema: {
+        summary: 'Every open loan, and the latest finished ones',
+        response: { 200: replies.loanList },
+      },
+    },
+    loanList,
+  );
 
   app.post(
     '/loans',
-    { schema: { body: loanInput, response: { 201: replies.loanDetail } } },
+    {
+      schema: {
+        summary: 'Ask for a book, as a draft for a parent to approve',
+        body: loanInput,
+        response: { 201: replies.loanDetail },
+      },
+    },
     (ctx, { body }) => draftLoan(ctx, body),
   );
 
   app.get(
     '/loans/:id',
-    { schema: { params: idInPath, response: { 200: replies.loanDetail } } },
+    {
+      schema: {
+        summary: 'A loan with its timeline and messages',
+        params: idInPath,
+        response: { 200: replies.loanDetail },
+      },
+    },
     (ctx, { params }) => loanDetail(ctx, params.id),
   );
 
   app.post(
     '/loans/:id/transition',
-    { schema: { params: idInPath, body: moveInput, response: { 200: replies.loanDetail } } },
+    {
+      schema: {
+        summary: 'Move a loan to another state',
+        params: idInPath,
+        body: moveInput,
+        response: { 200: replies.loanDetail },
+      },
+    },
     (ctx, { params, body }) => moveLoan(ctx, params.id, body),
   );
 
   app.post(
     '/loans/:id/messages',
-    { schema: { params: idInPath, body: messageInput, response: { 201: replies.message } } },
+    {
+      schema: {
+        summary: 'Send a preset message',
+        params: idInPath,
+        body: messageInput,
+        response: { 201: replies.message },
+      },
+    },
     (ctx, { params, body }) => sendPreset(ctx, params.id, body),
   );
 }

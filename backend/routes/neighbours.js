@@ -10,20 +10,32 @@ export async function neighbourRoutes(app) {
     '/places/search',
     {
       config: { replayable: false },
-      schema: { body: placeQueryInput, response: { 200: replies.places } },
+      schema: {
+        summary: 'Find a town or district',
+        body: placeQueryInput,
+        response: { 200: replies.places },
+      },
     },
     async (_ctx, { body }) => ({ places: await searchPlaces(body.query) }),
   );
 
-  app.get('/map/tiles', { schema: { response: { 200: replies.tiles } } }, ({ config }) => ({
-    url: config.mapTileUrl ?? null,
-    credit: config.mapTileCredit ?? null,
-  }));
+  app.get(
+    '/map/tiles',
+    { schema: { summary: 'Where the web map gets its tiles', response: { 200: replies.tiles } } },
+    ({ config }) => ({
+      url: config.mapTileUrl ?? null,
+      credit: config.mapTileCredit ?? null,
+    }),
+  );
 
   app.get(
     '/map',
     {
-      schema: { querystring: shelfFilterInput, response: { 200: replies.map } },
+      schema: {
+        summary: 'Families within 2 km, nearest first',
+        querystring: shelfFilterInput,
+        response: { 200: replies.map },
+      },
       serializerCompiler: () => replies.mapAsJson,
     },
     (ctx, { query }) => neighbourhoodMap(ctx, query),
@@ -31,7 +43,13 @@ export async function neighbourRoutes(app) {
 
   app.get(
     '/families/:id/books',
-    { schema: { params: idInPath, response: { 200: replies.neighbourShelf } } },
+    {
+      schema: {
+        summary: 'A neighbour’s books',
+        params: idInPath,
+        response: { 200: replies.neighbourShelf },
+      },
+    },
     (ctx, { params }) => neighbourShelf(ctx, params.id),
   );
 }

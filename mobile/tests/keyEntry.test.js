@@ -2,6 +2,7 @@ import AsyncStorage from '@react-native-async-storage/async-storage';
 import { fireEvent, screen } from '@testing-library/react-native';
 import { openBrowserAsync } from 'expo-web-browser';
 import { AccessibilityInfo, Platform } from 'react-native';
+import { setupFault } from '../src/device/server';
 import {
   enterKey,
   holdUp,
@@ -76,4 +77,19 @@ test('a build with no server address says so', async () => {
   process.env.EXPO_PUBLIC_API_URL = '';
   await launchApp();
   expect(screen.getByText(/EXPO_PUBLIC_API_URL/)).toBeOnTheScreen();
+});
+
+test('a release build refuses an http: server, and takes an https: one', async () => {
+  const release = jest.replaceProperty(globalThis, '__DEV__', false);
+  try {
+    expect(setupFault()).toBe('setup.notHttps');
+    await launchApp();
+    expect(screen.getByText(/not encrypted/)).toBeOnTheScreen();
+    expect(screen.queryByLabelText('Family key')).toBeNull();
+
+    process.env.EXPO_PUBLIC_API_URL = ' HTTPS://books.example/ ';
+    expect(setupFault()).toBeNull();
+  } finally {
+    release.restore();
+  }
 });

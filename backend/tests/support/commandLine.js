@@ -14,8 +14,8 @@ function launch(args, env, script = CLI) {
   return run;
 }
 
-export function runCommand(args, env) {
-  const { child, finished } = launch(args, env);
+export function runCommand(args, env, script) {
+  const { child, finished } = launch(args, env, script);
   const giveUp = setTimeout(() => child.kill('SIGKILL'), 30_000);
   return finished.finally(() => clearTimeout(giveUp));
 }
@@ -56,14 +56,18 @@ export async function serverFor(t, args, env) {
 }
 
 /** Lets the helpers in families.js act through `call`, on a server that is another process. */
-export const worldThrough = (call, env) => ({
+export const worldThrough = (call, env, script) => ({
   call,
   enterKey: (key, { deviceId = randomUUID() } = {}) =>
     call('POST', '/auth/key', { body: { key, deviceId, platform: 'ios' } }),
 
   async register(name = 'The Bookworms') {
     const email = `${randomUUID()}@example.org`;
-    const { stdout } = await runCommand(['add-family', '--email', email, '--name', name], env);
+    const { stdout } = await runCommand(
+      ['add-family', '--email', email, '--name', name],
+      env,
+      script,
+    );
     return { email, key: stdout.trim().split('\n').at(-1) };
   },
 });

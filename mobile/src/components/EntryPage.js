@@ -18,7 +18,7 @@ export default function EntryPage({ icon, title, lead, children }) {
           <SafeAreaView style={styles.column}>
             <View style={styles.heading}>
               <Tile icon={icon} size={72} />
-              <Words kind="entryTitle" centred>
+              <Words kind="entryTitle" centred maxFontSizeMultiplier={1.3}>
                 {title}
               </Words>
               <Words colour="supporting" centred>

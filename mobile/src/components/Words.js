@@ -9,6 +9,8 @@ export default function Words({ kind = 'body', colour = 'text', tone, centred, s
   const palette = usePalette();
   const look = {
     color: tone ? palette.tones[tone].ink : palette[colour],
+    // In a centred column, a long word would otherwise run off both sides.
+    maxWidth: '100%',
     textAlign: centred ? 'center' : undefined,
   };
   const heading = LEVELS[kind] && { role: 'heading', 'aria-level': LEVELS[kind] };

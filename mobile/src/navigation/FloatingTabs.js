@@ -24,6 +24,8 @@ function TabButton({ route, isChosen, count, onPress }) {
       role="tab"
       name={count ? say('tab.waiting', { label, count }) : label}
       aria-selected={isChosen}
+      accessibilityShowsLargeContentViewer
+      accessibilityLargeContentTitle={label}
       style={styles.tab}
       onPress={onPress}
     >
@@ -34,7 +36,8 @@ function TabButton({ route, isChosen, count, onPress }) {
           <Icon name={isChosen ? ICONS[route] : `${ICONS[route]}-outline`} size={22} {...ink} />
         </View>
       )}
-      <Words kind="badge" numberOfLines={1} adjustsFontSizeToFit {...ink}>
+      {/* Five larger labels cannot fit. As in its own tab bars, iOS magnifies one that is held. */}
+      <Words kind="badge" allowFontScaling={false} {...ink}>
         {label}
       </Words>
       {count > 0 && (

@@ -1,5 +1,4 @@
-import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
-import { useContext, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { RANGE_METRES } from '@books/rules/distance';
 import Card from '../components/Card';
@@ -8,20 +7,19 @@ import FilterBar from '../components/FilterBar';
 import ListRow from '../components/ListRow';
 import Loaded from '../components/Loaded';
 import Page from '../components/Page';
-import { PageList } from '../components/PageBody';
+import { PageList, PageScroll } from '../components/PageBody';
 import Tile from '../components/Tile';
 import AreaMap, { canDrawMap } from '../device/AreaMap';
 import { useFresh } from '../hooks/useFresh';
 import { say } from '../i18n';
 import { useMapQuery } from '../store/server';
-import { COLUMN, CORNER, SPACE } from '../theme';
+import { CORNER } from '../theme';
 import { joinFacts, showDistance } from '../utils/format';
 
 const summaryOf = (pin) =>
   joinFacts(say('map.books', { count: pin.count }), showDistance(pin.distanceMetres));
 
 function AsMap({ centre, pins, empty, onOpen }) {
-  const tabBarHeight = useContext(BottomTabBarHeightContext);
   const range = useMemo(() => ({ centre, metres: RANGE_METRES }), [centre]);
   const view = useMemo(() => ({ centre, metresAcross: RANGE_METRES * 2.25 }), [centre]);
   const markers = useMemo(
@@ -37,7 +35,7 @@ function AsMap({ centre, pins, empty, onOpen }) {
   );
 
   return (
-    <View style={[styles.column, { paddingBottom: tabBarHeight + SPACE.md }]}>
+    <PageScroll>
       <View style={styles.map}>
         <AreaMap
           name={say('map.name')}
@@ -56,7 +54,7 @@ function AsMap({ centre, pins, empty, onOpen }) {
           />
         </Card>
       )}
-    </View>
+    </PageScroll>
   );
 }
 
@@ -122,6 +120,5 @@ export default function MapScreen({ navigation }) {
 }
 
 const styles = StyleSheet.create({
-  column: { ...COLUMN, flex: 1, gap: SPACE.md, paddingHorizontal: SPACE.lg },
-  map: { flex: 1, borderRadius: CORNER.dialog, overflow: 'hidden' },
+  map: { flex: 1, minHeight: 200, borderRadius: CORNER.dialog, overflow: 'hidden' },
 });

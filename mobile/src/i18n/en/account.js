@@ -10,6 +10,8 @@ export default {
   'setup.title': 'The app cannot start',
   'setup.noServer':
     'It was built without a server address. Set EXPO_PUBLIC_API_URL and build it again.',
+  'setup.notHttps':
+    'Its server address is not encrypted. Set EXPO_PUBLIC_API_URL to an https:// address and build it again.',
   'setup.notSecure':
     'In a browser it needs an https:// address, or the computer that runs the server.',
 
