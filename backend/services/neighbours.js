@@ -46,6 +46,6 @@ export async function neighbourShelf(ctx, familyId) {
     family: { id: familyId, displayName, loanDays, distanceMetres },
     books: books
       .filter((book) => book.status !== 'hidden')
-      .map((book) => ({ ...book, distanceMetres })),
+      .map((book) => Object.assign(book, { distanceMetres })),
   };
 }

@@ -39,7 +39,8 @@ export async function startServer(args, env, script) {
       ...(token && { authorization: `Bearer ${token}` }),
     };
     const reply = await fetch(run.url + url, { method, headers, body: JSON.stringify(body) });
-    return { status: reply.status, body: reply.status === 204 ? '' : await reply.json() };
+    const isJson = reply.headers.get('content-type')?.includes('json');
+    return { status: reply.status, body: await (isJson ? reply.json() : reply.text()) };
   };
   run.stop = (signal = 'SIGTERM') => {
     run.child.kill(signal);

@@ -1,10 +1,11 @@
 import Constants from 'expo-constants';
-import { useEffect, useRef } from 'react';
-import { Platform, StyleSheet, View } from 'react-native';
+import { useEffect, useMemo, useRef, useState } from 'react';
+import { Platform, StyleSheet, useWindowDimensions, View } from 'react-native';
 import MapView, { Circle, Marker, Polygon } from 'react-native-maps';
+import { badgesAndDots } from '@books/rules/crowding';
 import { METRES_PER_DEGREE, metresPerDegreeEast } from '@books/rules/distance';
 import Words from '../components/Words';
-import { CENTRED, CORNER } from '../theme';
+import { CENTRED, CORNER, TOUCH } from '../theme';
 import { themedStyles, usePalette } from '../theme/usePalette';
 
 /** On Android the map crashes without a key. */
@@ -34,6 +35,25 @@ export default function AreaMap({ name, view, range, pins = [], onPinPress, spot
   const shade = { strokeColor: palette.accent, strokeWidth: 2, fillColor: palette.mapShade };
   const pick = onPick && ((event) => onPick(pointOf(event)));
 
+  const { width } = useWindowDimensions();
+  const [metresAcross, setMetresAcross] = useState(view.metresAcross);
+  const { badges, dots } = useMemo(
+    () => badgesAndDots(pins, (TOUCH * metresAcross) / width),
+    [pins, metresAcross, width],
+  );
+  const markerFor = (pin, kind, picture) => (
+    <Marker
+      key={`${kind} ${pin.id}`}
+      coordinate={toNative(pin)}
+      anchor={{ x: 0.5, y: 0.5 }}
+      zIndex={kind === 'dot' ? 0 : 1}
+      accessibilityLabel={pin.name}
+      onPress={() => onPinPress(pin.id)}
+    >
+      <View style={styles[kind]}>{picture}</View>
+    </Marker>
+  );
+
   useEffect(() => {
     map.current.animateToRegion(regionOf(view));
   }, [view]);
@@ -47,23 +67,21 @@ export default function AreaMap({ name, view, range, pins = [], onPinPress, spot
       userInterfaceStyle={palette.scheme}
       toolbarEnabled={false}
       onPress={pick}
+      onRegionChangeComplete={({ latitude, longitudeDelta }) =>
+        setMetresAcross(longitudeDelta * metresPerDegreeEast(latitude))
+      }
     >
       {range && <Circle center={toNative(range.centre)} radius={range.metres} {...shade} />}
-      {pins.map((pin) => (
-        <Marker
-          key={pin.id}
-          coordinate={toNative(pin)}
-          anchor={{ x: 0.5, y: 0.5 }}
-          accessibilityLabel={pin.name}
-          onPress={() => onPinPress(pin.id)}
-        >
-          <View style={styles.pin}>
-            <Words kind="strong" colour="onAction" allowFontScaling={false}>
-              {pin.badge}
-            </Words>
-          </View>
-        </Marker>
-      ))}
+      {dots.map((pin) => markerFor(pin, 'dot'))}
+      {badges.map((pin) =>
+        markerFor(
+          pin,
+          'badge',
+          <Words kind="strong" colour="onAction" allowFontScaling={false}>
+            {pin.badge}
+          </Words>,
+        ),
+      )}
       {spot?.corners && <Polygon coordinates={spot.corners.map(toNative)} {...shade} />}
       {spot && (
         <Marker
@@ -79,7 +97,8 @@ export default function AreaMap({ name, view, range, pins = [], onPinPress, spot
 }
 
 const useStyles = themedStyles((palette) => ({
-  pin: {
+  dot: { width: 8, height: 8, borderRadius: CORNER.round, backgroundColor: palette.brand },
+  badge: {
     ...CENTRED,
     width: 38,
     height: 38,

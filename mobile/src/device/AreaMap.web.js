@@ -1,5 +1,6 @@
 import L from 'leaflet';
 import { useEffect, useEffectEvent, useRef, useState } from 'react';
+import { badgesAndDots } from '@books/rules/crowding';
 import { useTilesQuery } from '../store/server';
 import { TOUCH } from '../theme';
 import { usePalette } from '../theme/usePalette';
@@ -42,6 +43,23 @@ const beside = (centre, { lat, lng }) => ({
   lng: lng + 360 * Math.round((centre.lng - lng) / 360),
 });
 
+/** The pins as they fit at the map's present zoom. Dots share one canvas, for speed. */
+function pinLayers(map, centre, pins, fillColor, onPress) {
+  const across = [0, TOUCH].map((x) => map.containerPointToLatLng([x, 0]));
+  const { badges, dots } = badgesAndDots(pins, map.distance(...across));
+  const renderer = L.canvas({ tolerance: 8 });
+  const dotLook = { renderer, radius: 3, stroke: false, fillColor, fillOpacity: 1 };
+  const pressable = (layer, { id }) =>
+    layer
+      .on('click', () => onPress(id))
+      .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && onPress(id));
+  return [
+    ...(dots.length ? [renderer] : []),
+    ...dots.map((pin) => pressable(L.circleMarker(beside(centre, pin), dotLook), pin)),
+    ...badges.map((pin) => pressable(markerAt(beside(centre, pin), pin), pin)),
+  ];
+}
+
 /** The web twin of AreaMap.js, which describes the properties. */
 export default function AreaMap({ name, view, range, pins, onPinPress, spot, onPick }) {
   const palette = usePalette();
@@ -79,17 +97,29 @@ export default function AreaMap({ name, view, range, pins, onPinPress, spot, onP
 
   useEffect(() => {
     if (!map || !range) return undefined;
-    const markers = pins.map((pin) =>
-      markerAt(beside(range.centre, pin), pin)
-        .on('click', () => pressPin(pin.id))
-        .on('keypress', ({ originalEvent }) => originalEvent.key === 'Enter' && pressPin(pin.id)),
-    );
     return draw(map, [
       L.circle(range.centre, { radius: range.metres, className: 'area-shade', interactive: false }),
       L.circleMarker(range.centre, { radius: 6, className: 'area-centre', interactive: false }),
-      ...markers,
     ]);
-  }, [map, range, pins]);
+  }, [map, range]);
+
+  useEffect(() => {
+    if (!map || !range) return undefined;
+    let erase;
+    function redraw() {
+      erase?.();
+      erase = draw(
+        map,
+        pinLayers(map, range.centre, pins, palette.accent, (id) => pressPin(id)),
+      );
+    }
+    redraw();
+    map.on('zoomend', redraw);
+    return () => {
+      map.off('zoomend', redraw);
+      erase();
+    };
+  }, [map, range, pins, palette.accent]);
 
   useEffect(() => {
     if (!map || !spot) return undefined;

@@ -5,8 +5,12 @@ import Button from '../components/Button';
 import Page from '../components/Page';
 import { PageScroll } from '../components/PageBody';
 import { say } from '../i18n';
+import { useShelfQuery } from '../store/server';
 
 export default function ScanScreen({ navigation }) {
+  // The form needs the shelf, which can load while the camera is still looking.
+  useShelfQuery();
+
   function openForm(barcode) {
     const { isbn, problem } = readIsbn(barcode);
     if (problem) return REFUSALS[problem].sentence;

@@ -8,6 +8,10 @@ const MOST_BROWSED = 40;
 
 const nameOf = (endpoint, argument) => (argument ? `${endpoint}/${argument}` : endpoint);
 
+// Saving a large reply takes long enough to be seen, so it is drawn first.
+const afterNextFrame = () =>
+  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
+
 const noteBrowsed = (familyId, name) =>
   changeItem('kept', familyId, 'browsed', async (earlier) => {
     const names = [name, ...(earlier ?? []).filter((other) => other !== name)];
@@ -24,6 +28,7 @@ export function keepingRepliesOf(endpoints) {
       ...endpoints.flatMap((endpoint) => [endpoint.matchFulfilled, endpoint.matchRejected]),
     ),
     async effect({ payload, error, meta: { arg, requestId } }, { getState }) {
+      await afterNextFrame();
       const { session, server } = getState();
       // A reply that outlived its sign-in is no longer in the store, and is not kept.
       if (server.queries[arg.queryCacheKey]?.requestId !== requestId || !session.family) return;

@@ -5,7 +5,8 @@ import { rememberFamily } from './session';
 
 const baseQuery = (request) =>
   sendSignedIn(request).then(
-    (data) => ({ data }),
+    // Frozen at the top, or Immer would visit every book of a large shelf to freeze it.
+    (data) => ({ data: Object.freeze(data) }),
     ({ code, message, field }) => ({ error: { code, message, field } }),
   );
 
