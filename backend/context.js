@@ -1,3 +1,4 @@
+import { setImmediate as nextTurn } from 'node:timers/promises';
 import { createCatalogue } from './catalogue/index.js';
 import { openDatabase } from './database/index.js';
 import { createMailer } from './mail/mailer.js';
@@ -14,18 +15,25 @@ export async function openContext(config, { log, clock = Date.now, print }) {
     await drawMissingPins({ db });
     const unfinished = new Set();
 
-    /** For work that must neither delay nor fail the reply. */
-    function inBackground(work) {
-      const running = Promise.resolve()
-        .then(work)
-        .catch((err) => log.error({ err }, 'background work failed'))
-        .finally(() => unfinished.delete(running));
+    /** Keeps the database open until `running` has settled, and gives it back. */
+    function holdOpen(running) {
+      const forget = () => unfinished.delete(running);
       unfinished.add(running);
+      running.then(forget, forget);
       return running;
     }
 
+    /** For work that must neither delay nor fail the reply. */
+    const inBackground = (work) =>
+      holdOpen(
+        Promise.resolve()
+          .then(work)
+          .catch((err) => log.error({ err }, 'background work failed')),
+      );
+
+    // The extra turn lets what has just finished start its next step.
     async function settled() {
-      while (unfinished.size) await Promise.all(unfinished);
+      while (unfinished.size) await Promise.allSettled(unfinished).then(() => nextTurn());
     }
 
     return {
@@ -38,6 +46,7 @@ export async function openContext(config, { log, clock = Date.now, print }) {
       catalogue: createCatalogue(config, secrets, log),
       sendMail: createMailer(config, print),
       news: createNews(config, log),
+      holdOpen,
       inBackground,
       settled,
       close: () => settled().then(() => db.destroy()),

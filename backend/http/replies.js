@@ -65,13 +65,13 @@ export const map = objectOf({
   ),
 });
 
-/** The map's own serialiser, which splices each pin's count and distance into its stored JSON. */
+/** The map's own serialiser, which closes each pin's stored JSON with its count and distance. */
 export function mapAsJson({ centre, pins }) {
-  const items = pins.map(
-    (pin) =>
-      `${pin.json.slice(0, -1)},"count":${pin.count},"distanceMetres":${pin.distanceMetres}}`,
-  );
-  return `{"centre":${JSON.stringify(centre)},"pins":[${items.join()}]}`;
+  let items = '';
+  for (const { json, count, distanceMetres } of pins)
+    items += `${items && ','}${json},"count":${count},"distanceMetres":${distanceMetres}}`;
+  // Stored pins are ASCII, and Latin-1 is the quickest way to bytes.
+  return Buffer.from(`{"centre":${JSON.stringify(centre)},"pins":[${items}]}`, 'latin1');
 }
 
 export const tiles = objectOf({ url: orNull(text), credit: orNull(text) });

@@ -16,7 +16,7 @@ export function requireSignIn(scope, ctx) {
 
   scope.addHook('onRequest', async (request) => {
     const [, token = ''] = /^Bearer +(\S+)$/i.exec(request.headers.authorization) ?? [];
-    request.caller = await identifyCaller(ctx, token);
+    request.caller = await ctx.holdOpen(identifyCaller(ctx, token));
   });
 
   scope.addHook('onRoute', (route) => {
@@ -42,7 +42,8 @@ export function requireSignIn(scope, ctx) {
               [request.method, request.url, request.body],
               answer,
             );
-      const answered = await answering.catch(async (error) => {
+      // A caller who hangs up leaves no connection for a stopping server to wait for.
+      const answered = await ctx.holdOpen(answering).catch(async (error) => {
         // Another device may have deleted the family under this call, which is no fault.
         if (!(error instanceof Refusal)) await requireDevice(ctx, callerCtx.deviceId);
         throw error;
@@ -50,7 +51,7 @@ export function requireSignIn(scope, ctx) {
       reply.code(answered.status);
       return answered.body === null
         ? reply.send()
-        : reply.type('application/json').send(answered.body);
+        : reply.type('application/json; charset=utf-8').send(answered.body);
     };
   });
 }

@@ -1,6 +1,6 @@
-import { addIndex } from './columns.js';
+import { addIndex, ownedBy, required } from './columns.js';
 
-// The pin's columns are derived. The server fills any that are null when it starts.
+// All of this is derived. The server fills it in at start for each home whose pin is null.
 export async function up(db) {
   for (const column of ['pinNumbers', 'pinJson'])
     await db.schema.alterTable('familyPrivate').addColumn(column, 'text').execute();
@@ -11,6 +11,24 @@ export async function up(db) {
     .columns(['band', 'homeLng', 'homeLat', 'familyId', 'pinNumbers', 'pinJson'])
     .execute();
 
-  await db.schema.dropIndex('books_familyId_status_category').execute();
-  await addIndex(db, 'books', 'familyId', 'status', 'category', 'seriesFolded');
+  await db.schema
+    .createTable('pinSeries')
+    .addColumn('familyId', 'text', ownedBy('families'))
+    .addColumn('band', 'integer', required)
+    .addColumn('homeLng', 'double precision', required)
+    .addColumn('category', 'text', required)
+    .addColumn('seriesFolded', 'text', required)
+    .addColumn('total', 'integer', required)
+    .execute();
+  await addIndex(db, 'pinSeries', 'familyId');
+  await addIndex(
+    db,
+    'pinSeries',
+    'band',
+    'homeLng',
+    'seriesFolded',
+    'category',
+    'total',
+    'familyId',
+  );
 }

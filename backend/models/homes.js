@@ -23,16 +23,15 @@ export function saveHome(db, familyId, point) {
     .execute();
 }
 
-/** A query on the homes in the box around the range of `home`. */
-export function homesAround(db, home) {
+/** A query on a table's rows in the bands and longitudes that the range of `home` touches. */
+export function rowsAround(db, table, home) {
   const { south, north, spans } = boundsOfRange(home);
   const bands = Array.from(
     { length: bandOf(north) - bandOf(south) + 1 },
     (_, i) => bandOf(south) + i,
   );
   return db
-    .selectFrom('familyPrivate')
+    .selectFrom(table)
     .where('band', 'in', bands)
-    .where((row) => row.or(spans.map(({ west, east }) => row.between('homeLng', west, east))))
-    .where((row) => row.between('homeLat', south, north));
+    .where((row) => row.or(spans.map(({ west, east }) => row.between('homeLng', west, east))));
 }

@@ -6,9 +6,10 @@ import { CATEGORIES } from '../../rules/inputs.js';
 export const COUNTED = ['all', ...CATEGORIES];
 export const JSON_SEPARATOR = '\n';
 
-// Byte offsets in `pinNumbers`, which is hexadecimal and never leaves the server.
+// Byte offsets in `pinNumbers`, which never leaves the server. Its width is a multiple of three,
+// so that its base 64 has no padding and can be joined.
 const [LAT, LNG, ID_START, COUNTS] = [0, 8, 16, 20];
-const WIDTH = COUNTS + 2 * COUNTED.length;
+const WIDTH = 3 * Math.ceil((COUNTS + 2 * COUNTED.length) / 3);
 
 // One accent would make Node decode and encode the whole reply the slow way.
 const asAscii = (json) =>
@@ -30,13 +31,13 @@ export function packPin({
   COUNTED.forEach((name, n) => numbers.writeUInt16BE(counts[name], COUNTS + 2 * n));
 
   const shown = JSON.stringify({ familyId, displayName, lat: publicLat, lng: publicLng });
-  return { pinNumbers: numbers.toString('hex'), pinJson: asAscii(shown) };
+  return { pinNumbers: numbers.toString('base64'), pinJson: asAscii(shown).slice(0, -1) };
 }
 
-/** Gives each pin's home as `lat` and `lng`, its `count` in the category, and its `json`. */
+/** Gives each pin's home as `lat` and `lng`, its `count` in the category, and its unclosed `json`. */
 export function unpackPins({ pinNumbers, pinJson }, category) {
   if (pinJson === null) return [];
-  const bytes = Buffer.from(pinNumbers, 'hex');
+  const bytes = Buffer.from(pinNumbers, 'base64');
   const numbers = new DataView(bytes.buffer, bytes.byteOffset);
   const countAt = COUNTS + 2 * COUNTED.indexOf(category || 'all');
   return pinJson.split(JSON_SEPARATOR).map((json, n) => ({
@@ -47,3 +48,5 @@ export function unpackPins({ pinNumbers, pinJson }, category) {
     json,
   }));
 }
+
+export const familyIdOf = ({ json }) => json.split('"', 4)[3];

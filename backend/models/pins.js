@@ -1,6 +1,8 @@
 import { sql } from 'kysely';
-import { homesAround } from './homes.js';
-import { COUNTED, JSON_SEPARATOR, packPin, unpackPins } from './pinFormat.js';
+import { boundsOfRange } from '../../rules/distance.js';
+import { rowsAround } from './homes.js';
+import { COUNTED, familyIdOf, JSON_SEPARATOR, packPin, unpackPins } from './pinFormat.js';
+import { countSeries, seriesCountsAround } from './pinSeries.js';
 
 const countOf = ({ fn }, name) =>
   name === 'all' ? fn.count('category') : fn.countAll().filterWhere('category', '=', name);
@@ -41,6 +43,7 @@ export async function drawPins(db, familyIds) {
       })),
     )
     .execute();
+  await countSeries(db, familyIds);
 }
 
 export async function familiesWithoutPins(db) {
@@ -48,34 +51,21 @@ export async function familiesWithoutPins(db) {
   return (await homes.orderBy('familyId').execute()).map((home) => home.familyId);
 }
 
-const containing = (text) => `%${text.replace(/[!%_]/g, '!$&')}%`;
-
-/** A series can be any text, so its books are counted on each call. */
-const booksInSeries = (query, { category, seriesFolded }) =>
-  query
-    .selectFrom('books')
-    .select(({ cast, fn }) => cast(fn.countAll(), 'text').as('total'))
-    .whereRef('books.familyId', '=', 'familyPrivate.familyId')
-    .where('status', '=', 'available')
-    .$if(Boolean(category), (books) => books.where('category', '=', category))
-    .where(sql`${sql.ref('seriesFolded')} like ${containing(seriesFolded)} escape '!'`);
-
-const joined = (text, separator) => sql`string_agg(${text}, ${sql.lit(separator)})`;
+const joined = (column, separator) =>
+  sql`string_agg(${sql.ref(column)}, ${sql.lit(separator)})`.as(column);
 
 /** The other families' pins in the box around the range of `home`, counted under the filter. */
 export async function pinsAround(db, familyId, home, filter) {
-  const texts = await homesAround(db, home)
+  const { south, north } = boundsOfRange(home);
+  const texts = await rowsAround(db, 'familyPrivate', home)
+    .where((row) => row.between('homeLat', south, north))
     .where('familyId', '!=', familyId)
-    .select([
-      joined(sql.ref('pinNumbers'), '').as('pinNumbers'),
-      joined(sql.ref('pinJson'), JSON_SEPARATOR).as('pinJson'),
-    ])
-    .$if(Boolean(filter.seriesFolded), (homes) =>
-      homes.select((query) => joined(booksInSeries(query, filter), ',').as('seriesCounts')),
-    )
+    .select([joined('pinNumbers', ''), joined('pinJson', JSON_SEPARATOR)])
     .executeTakeFirst();
-
   const pins = unpackPins(texts, filter.category);
-  texts.seriesCounts?.split(',').forEach((count, n) => (pins[n].count = Number(count)));
+  if (!filter.seriesFolded) return pins;
+
+  const counts = await seriesCountsAround(db, home, filter);
+  for (const pin of pins) pin.count = counts.get(familyIdOf(pin)) ?? 0;
   return pins;
 }

@@ -1,17 +1,15 @@
-import { once } from 'node:events';
-import { Worker } from 'node:worker_threads';
+import fs from 'node:fs';
+import path from 'node:path';
 import { readCoordinates } from '../../rules/coordinates.js';
 import { wordsOf } from './names.js';
+
+/** Written by scripts/buildPlaces.js. */
+export const GAZETTEER = path.join(import.meta.dirname, 'dist/gazetteer.tsv');
 
 const MOST_PLACES = 25;
 const MOST_WORDS = 8;
 
 const countryNames = new Intl.DisplayNames('en', { type: 'region' });
-
-async function buildGazetteer() {
-  const [bytes] = await once(new Worker(new URL('buildGazetteer.js', import.meta.url)), 'message');
-  return Buffer.from(bytes.buffer);
-}
 
 let gazetteer;
 
@@ -55,13 +53,13 @@ function isWithin({ region, country, code }, words) {
 }
 
 /** Whole names first, then a name followed by its region or country, then names that start so. */
-export async function searchPlaces(query) {
+export function searchPlaces(query) {
   const point = readCoordinates(query);
   if (point) return [{ name: `${point.lat}, ${point.lng}`, region: '', country: '', ...point }];
 
   const words = wordsOf(query).slice(0, MOST_WORDS);
   if (!words.length) return [];
-  const lines = await (gazetteer ??= buildGazetteer());
+  const lines = (gazetteer ??= fs.readFileSync(GAZETTEER));
 
   const readings = words.map((_, n) => [
     `${words.slice(0, words.length - n).join(' ')}\t`,

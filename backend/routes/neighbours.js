@@ -16,7 +16,7 @@ export async function neighbourRoutes(app) {
         response: { 200: replies.places },
       },
     },
-    async (_ctx, { body }) => ({ places: await searchPlaces(body.query) }),
+    (_ctx, { body }) => ({ places: searchPlaces(body.query) }),
   );
 
   app.get(

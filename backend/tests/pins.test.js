@@ -2,7 +2,7 @@ import assert from 'node:assert/strict';
 import { test } from 'node:test';
 import fc from 'fast-check';
 import { CATEGORIES } from '../../rules/inputs.js';
-import { COUNTED, JSON_SEPARATOR, packPin, unpackPins } from '../models/pinFormat.js';
+import { COUNTED, familyIdOf, JSON_SEPARATOR, packPin, unpackPins } from '../models/pinFormat.js';
 import { joinFamily, loanIn, MATILDA, neighboursFor, PARK, succeeded } from './support/families.js';
 
 test('any pins come back from their stored form exactly', () => {
@@ -21,12 +21,13 @@ test('any pins come back from their stored form exactly', () => {
     const pinJson = packed.map((pin) => pin.pinJson).join(JSON_SEPARATOR);
     unpackPins({ pinNumbers, pinJson }, category).forEach((pin, n) => {
       const { familyId, displayName, publicLat, publicLng, homeLat, homeLng } = families[n];
-      assert.deepEqual(JSON.parse(pin.json), {
+      assert.deepEqual(JSON.parse(`${pin.json}}`), {
         familyId,
         displayName,
         lat: publicLat,
         lng: publicLng,
       });
+      assert.equal(familyIdOf(pin), familyId);
       assert.deepEqual([pin.lat, pin.lng, pin.count], [homeLat, homeLng, families[n][category]]);
     });
   };
@@ -41,21 +42,30 @@ async function assertPinMatchesShelf(viewer, family) {
   const available = (await family.get('/books')).books.filter(
     ({ status }) => status === 'available',
   );
-  for (const category of ['', ...CATEGORIES]) {
-    const count = available.filter((book) => book.category.includes(category)).length;
-    const { pins } = await viewer.get(`/map?category=${category}`);
+  for (const [category, series] of ['', ...CATEGORIES].flatMap((name) => [
+    [name, ''],
+    [name, 'Dahl'],
+  ])) {
+    const count = available.filter(
+      (book) => book.category.includes(category) && (book.series ?? '').includes(series),
+    ).length;
+    const { pins } = await viewer.get(`/map?category=${category}&series=${series}`);
     const pin = pins.find(({ familyId }) => familyId === family.familyId);
     assert.deepEqual(
       pin && [pin.displayName, pin.lat, pin.lng, pin.count],
-      count || !category ? [displayName, publicLat, publicLng, count] : undefined,
+      count || !(category || series) ? [displayName, publicLat, publicLng, count] : undefined,
     );
   }
 }
 
 test('a pin follows every change to its family’s name, home and books', async (t) => {
   const { lender, borrower } = await neighboursFor(t);
-  const book = await lender.shelve(MATILDA);
-  const { loan } = await loanIn('accepted', { lender, borrower });
+  const book = await lender.shelve({ ...MATILDA, series: 'Dahl Classics' });
+  const { loan } = await loanIn(
+    'accepted',
+    { lender, borrower },
+    { ...MATILDA, series: 'Best of Dahl' },
+  );
   const changes = [
     () => lender.call('PATCH', '/family', { displayName: '"Müller" \\ 本 🦊}' }),
     () => lender.call('PUT', '/home', { ...PARK, lat: PARK.lat + 0.01 }),
@@ -64,6 +74,7 @@ test('a pin follows every change to its family’s name, home and books', async 
     () => lender.call('PATCH', `/books/${book.id}`, { category: 'manga' }),
     () => lender.call('PATCH', `/books/${book.id}`, { status: 'hidden' }),
     () => lender.call('PATCH', `/books/${book.id}`, { status: 'available' }),
+    () => lender.call('PATCH', `/books/${loan.bookId}`, { series: null }),
     () => lender.call('DELETE', `/books/${book.id}`),
   ];
   for (const change of changes) {

@@ -105,3 +105,17 @@ test(
     assert.deepEqual([exitCode, stderr], [0, '']);
   },
 );
+
+test('a stopping server finishes the calls of those who have hung up', ON_POSTGRES, async (t) => {
+  const env = await settingsFor(t);
+  const server = await serverFor(t, ['serve'], env);
+  const { accessToken } = await joinFamily(worldThrough(server.call, env));
+  const call = `GET /map HTTP/1.1\r\nHost: 127.0.0.1\r\nAuthorization: Bearer ${accessToken}\r\n\r\n`;
+  const connection = net.connect(new URL(server.url).port, '127.0.0.1');
+  connection.write(call.repeat(300));
+  await once(connection, 'data');
+  connection.destroy();
+
+  const { exitCode, stderr } = await server.stop();
+  assert.deepEqual([exitCode, stderr], [0, '']);
+});

@@ -1,16 +1,14 @@
 import { createListenerMiddleware, isAnyOf } from '@reduxjs/toolkit';
 import { useEffect, useState } from 'react';
 import { useSelector } from 'react-redux';
+import { SECOND } from '@books/rules/time';
 import { changeItem, readItem, writeItem } from '../api/familyStorage';
 
 // Of neighbours' shelves and single loans, which are many, the latest few are kept.
 const MOST_BROWSED = 40;
+const LARGE_SHELF = 200;
 
 const nameOf = (endpoint, argument) => (argument ? `${endpoint}/${argument}` : endpoint);
-
-// Saving a large reply takes long enough to be seen, so it is drawn first.
-const afterNextFrame = () =>
-  new Promise((resolve) => requestAnimationFrame(() => setTimeout(resolve)));
 
 const noteBrowsed = (familyId, name) =>
   changeItem('kept', familyId, 'browsed', async (earlier) => {
@@ -27,8 +25,9 @@ export function keepingRepliesOf(endpoints) {
     matcher: isAnyOf(
       ...endpoints.flatMap((endpoint) => [endpoint.matchFulfilled, endpoint.matchRejected]),
     ),
-    async effect({ payload, error, meta: { arg, requestId } }, { getState }) {
-      await afterNextFrame();
+    async effect({ payload, error, meta: { arg, requestId } }, { getState, delay }) {
+      // Saving a large shelf takes long enough to be seen, so it is drawn first.
+      if (payload?.books?.length > LARGE_SHELF) await delay(SECOND / 2);
       const { session, server } = getState();
       // A reply that outlived its sign-in is no longer in the store, and is not kept.
       if (server.queries[arg.queryCacheKey]?.requestId !== requestId || !session.family) return;
