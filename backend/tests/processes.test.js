@@ -4,6 +4,7 @@ import { once } from 'node:events';
 import net from 'node:net';
 import { text } from 'node:stream/consumers';
 import { test } from 'node:test';
+import pg from 'pg';
 import { serverFor, worldThrough } from './support/commandLine.js';
 import { joinFamily, loanIn, refused, succeeded } from './support/families.js';
 import { openMailbox } from './support/mailbox.js';
@@ -106,16 +107,33 @@ test(
   },
 );
 
-test('a stopping server finishes the calls of those who have hung up', ON_POSTGRES, async (t) => {
+test('a stopping server finishes the call of one who has hung up', ON_POSTGRES, async (t) => {
   const env = await settingsFor(t);
   const server = await serverFor(t, ['serve'], env);
   const { accessToken } = await joinFamily(worldThrough(server.call, env));
-  const call = `GET /map HTTP/1.1\r\nHost: 127.0.0.1\r\nAuthorization: Bearer ${accessToken}\r\n\r\n`;
-  const connection = net.connect(new URL(server.url).port, '127.0.0.1');
-  connection.write(call.repeat(300));
-  await once(connection, 'data');
-  connection.destroy();
+  const blocker = new pg.Client(env.DATABASE_URL);
+  await blocker.connect();
+  await blocker.query('begin; lock table devices');
+  const until = async (query) => {
+    while (!(await blocker.query(`select where ${query}`)).rowCount)
+      await blocker.query('select pg_stat_clear_snapshot()');
+  };
 
-  const { exitCode, stderr } = await server.stop();
+  const connection = net.connect(new URL(server.url).port, '127.0.0.1');
+  connection.write(
+    `GET /map HTTP/1.1\r\nHost: 127.0.0.1\r\nAuthorization: Bearer ${accessToken}\r\n\r\n`,
+  );
+  await until(
+    `exists (select from pg_locks where not granted and pg_backend_pid() = any (pg_blocking_pids(pid)))`,
+  );
+  connection.destroy();
+  const stopped = server.stop();
+  // It stops listening for news just before it closes the database.
+  await until(
+    `not exists (select from pg_stat_activity where datname = current_database() and query like 'listen%')`,
+  );
+  await blocker.end();
+
+  const { exitCode, stderr } = await stopped;
   assert.deepEqual([exitCode, stderr], [0, '']);
 });
