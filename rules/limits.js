@@ -3,6 +3,7 @@ export const LIMITS = {
   frameBytes: 4096,
   socketsPerFamily: 200,
   callsPerMinute: 10_000,
+  waitingWritesPerFamily: 6000,
   signInCallsPerMinute: 600,
   displayName: 30,
   placeQuery: 100,

@@ -1,10 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import fs from 'node:fs';
-import path from 'node:path';
 import Sqlite from 'better-sqlite3';
 
 function flush(file) {
-  const handle = fs.openSync(file);
+  const handle = fs.openSync(file, 'r+');
   fs.fsyncSync(handle);
   fs.closeSync(handle);
 }
@@ -21,7 +20,6 @@ export function writeSnapshot(source, target) {
     database.prepare('vacuum into ?').run(partial);
     flush(partial);
     fs.renameSync(partial, target);
-    flush(path.dirname(target));
   } finally {
     database.close();
     fs.rmSync(partial, { force: true });

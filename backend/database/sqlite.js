@@ -4,6 +4,14 @@ import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
+// The cache is 48 MB, which holds much of a city's map indexes.
+const PRAGMAS = [
+  'journal_mode = WAL',
+  'synchronous = FULL',
+  'secure_delete = ON',
+  'cache_size = -48000',
+];
+
 export const sqliteFile = (dataDir) => path.join(dataDir, 'books.sqlite');
 
 /** Takes the write lock at BEGIN, since a reader that upgrades fails at once beside another process. */
@@ -19,9 +27,7 @@ function openFile(dataDir) {
   fs.closeSync(fs.openSync(file, 'a', 0o600));
 
   const database = new Sqlite(file, { timeout: 10_000 });
-  for (const setting of ['journal_mode = WAL', 'synchronous = FULL', 'secure_delete = ON']) {
-    database.pragma(setting);
-  }
+  for (const setting of PRAGMAS) database.pragma(setting);
   // Kysely prepares each statement afresh, which often costs more than running it.
   const statements = new LRUCache({ max: 500, memoMethod: (text) => database.prepare(text) });
   return { prepare: (text) => statements.memo(text), close: () => database.close() };

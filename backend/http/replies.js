@@ -66,12 +66,17 @@ export const map = objectOf({
 });
 
 /** The map's own serialiser, which closes each pin's stored JSON with its count and distance. */
-export function mapAsJson({ centre, pins }) {
+export function mapAsJson({ centre, byDistance }) {
   let items = '';
-  for (const { json, count, distanceMetres } of pins)
-    items += `${items && ','}${json},"count":${count},"distanceMetres":${distanceMetres}}`;
+  for (const [metres, pins] of Object.entries(byDistance)) {
+    const end = `,"distanceMetres":${metres}},`;
+    for (const { json, count } of pins) items += `${json},"count":${count}${end}`;
+  }
   // Stored pins are ASCII, and Latin-1 is the quickest way to bytes.
-  return Buffer.from(`{"centre":${JSON.stringify(centre)},"pins":[${items}]}`, 'latin1');
+  return Buffer.from(
+    `{"centre":${JSON.stringify(centre)},"pins":[${items.slice(0, -1)}]}`,
+    'latin1',
+  );
 }
 
 export const tiles = objectOf({ url: orNull(text), credit: orNull(text) });

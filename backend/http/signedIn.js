@@ -3,6 +3,7 @@ import { Refusal } from '../refusal.js';
 import { identifyCaller, requireDevice } from '../services/devices.js';
 import { onlyOnce } from '../services/idempotency.js';
 import { parseInput } from './validation.js';
+import { createWriteQueue } from './writeQueue.js';
 
 const idempotencyKey = requiredLine('The Idempotency-Key', 255);
 
@@ -12,6 +13,7 @@ const idempotencyKey = requiredLine('The Idempotency-Key', 255);
  * honours Idempotency-Key unless its config says `replayable: false`.
  */
 export function requireSignIn(scope, ctx) {
+  const inTurn = createWriteQueue();
   scope.decorateRequest('caller', null);
 
   scope.addHook('onRequest', async (request) => {
@@ -20,8 +22,8 @@ export function requireSignIn(scope, ctx) {
   });
 
   scope.addHook('onRoute', (route) => {
-    const { handler, config: { replayable = !['GET', 'HEAD'].includes(route.method) } = {} } =
-      route;
+    const isWrite = !['GET', 'HEAD'].includes(route.method);
+    const { handler, config: { replayable = isWrite } = {} } = route;
     route.config = { ...route.config, signedIn: true, replayable };
     const status = Number(Object.keys(route.schema.response)[0]);
 
@@ -33,7 +35,7 @@ export function requireSignIn(scope, ctx) {
 
       const callerCtx = { ...ctx, ...request.caller };
       const key = replayable ? request.headers['idempotency-key'] : undefined;
-      const answering =
+      const work = () =>
         key === undefined
           ? answer(callerCtx)
           : onlyOnce(
@@ -42,6 +44,7 @@ export function requireSignIn(scope, ctx) {
               [request.method, request.url, request.body],
               answer,
             );
+      const answering = isWrite ? inTurn(callerCtx.familyId, work) : work();
       // A caller who hangs up leaves no connection for a stopping server to wait for.
       const answered = await ctx.holdOpen(answering).catch(async (error) => {
         // Another device may have deleted the family under this call, which is no fault.

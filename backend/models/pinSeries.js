@@ -5,15 +5,24 @@ import { rowsAround } from './homes.js';
 
 const KEY = ['books.familyId', 'band', 'homeLng', 'category', 'seriesFolded'];
 
-export async function countSeries(db, familyIds) {
-  await db.deleteFrom('pinSeries').where('familyId', 'in', familyIds).execute();
+/** Counts again the series of `changedBooks`, or with none given, every series. */
+export async function countSeries(db, familyIds, changedBooks) {
+  const names = changedBooks?.map((book) => book.seriesFolded).filter(Boolean);
+  if (names?.length === 0) return;
+  const isChanged = names ? ['seriesFolded', 'in', names] : ['seriesFolded', 'is not', null];
+
+  await db
+    .deleteFrom('pinSeries')
+    .where('familyId', 'in', familyIds)
+    .where(...isChanged)
+    .execute();
   const counts = db
     .selectFrom('books')
     .innerJoin('familyPrivate', 'familyPrivate.familyId', 'books.familyId')
     .select([...KEY, db.fn.countAll().as('total')])
     .where('books.familyId', 'in', familyIds)
     .where('status', '=', 'available')
-    .where('seriesFolded', 'is not', null)
+    .where(...isChanged)
     .groupBy(KEY);
   await db
     .insertInto('pinSeries')

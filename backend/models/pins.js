@@ -19,8 +19,11 @@ const namesAndCounts = (db, familyIds) =>
     .groupBy('families.id')
     .execute();
 
-/** In the transaction that changes a family's name, home or books, as its last lock. */
-export async function drawPins(db, familyIds) {
+/**
+ * In the transaction that changes a family's name, home or books, as its last lock. If only some
+ * books changed, `changedBooks` holds them as they were and as they are.
+ */
+export async function drawPins(db, familyIds, changedBooks) {
   // Locked before counting, so that of two changes to one shelf, the later sees the earlier.
   const homes = await db
     .updateTable('familyPrivate')
@@ -43,7 +46,7 @@ export async function drawPins(db, familyIds) {
       })),
     )
     .execute();
-  await countSeries(db, familyIds);
+  await countSeries(db, familyIds, changedBooks);
 }
 
 export async function familiesWithoutPins(db) {

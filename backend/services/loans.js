@@ -53,9 +53,9 @@ export const draftLoan = (outer, { bookId, borrowerChildId }) =>
     return loanDetail(ctx, id);
   });
 
-async function setBookStatus(db, loan, status) {
-  await updateBook(db, loan.bookId, { status });
-  await drawPins(db, [loan.lenderFamilyId]);
+async function setBookStatus(db, book, status) {
+  await updateBook(db, book.id, { status });
+  await drawPins(db, [book.familyId], [book]);
 }
 
 /** What arriving in a state involves. Each gives the further columns to set on the loan. */
@@ -64,12 +64,12 @@ const ON_ARRIVAL = {
     await refuseUnlessBorrowable(ctx, book, loan.borrowerChildId, loan.id);
     return { ...copyOf(book), requestedAt: now };
   },
-  async handedOver({ db }, { loan, now }) {
-    await setBookStatus(db, loan, 'onLoan');
+  async handedOver({ db }, { loan, book, now }) {
+    await setBookStatus(db, book, 'onLoan');
     return { handoverScanAt: now, dueAt: now + loan.loanDays * DAY };
   },
-  async returned({ db }, { loan, now }) {
-    await setBookStatus(db, loan, 'available');
+  async returned({ db }, { book, now }) {
+    await setBookStatus(db, book, 'available');
     return { returnScanAt: now };
   },
 };

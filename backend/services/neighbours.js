@@ -11,19 +11,21 @@ import { distanceTo } from './homes.js';
 
 const PINS_AT_A_TIME = 500;
 
+/** Gives the pins by their rounded distance. An object lists such keys in rising order. */
 export async function neighbourhoodMap({ db, familyId }, { category, series }) {
   const home = await findHome(db, familyId);
   if (!home) throw new Refusal('homeNeeded');
 
   const filter = { category, seriesFolded: series && foldText(series) };
-  const around = await pinsAround(db, familyId, home, filter);
-  for (const pin of around) pin.distanceMetres = distanceInRange(home, pin);
   const isFiltered = Boolean(category || series);
-  const pins = around
-    .filter((pin) => pin.distanceMetres !== null && (pin.count > 0 || !isFiltered))
-    // The database's order follows the stored homes, and would give them away.
-    .sort((a, b) => a.distanceMetres - b.distanceMetres || a.idStart - b.idStart);
-  return { centre: { lat: home.publicLat, lng: home.publicLng }, pins };
+  const byDistance = {};
+  for (const pin of await pinsAround(db, familyId, home, filter)) {
+    const metres = distanceInRange(home, pin);
+    if (metres !== null && (pin.count > 0 || !isFiltered)) (byDistance[metres] ??= []).push(pin);
+  }
+  // The database's order follows the stored homes, and would give them away.
+  for (const ring of Object.values(byDistance)) ring.sort((a, b) => a.idStart - b.idStart);
+  return { centre: { lat: home.publicLat, lng: home.publicLng }, byDistance };
 }
 
 /** At start, for the homes that an upgrade has left without one. */

@@ -39,8 +39,9 @@ export function addBook(outer, details) {
       status: 'available',
       createdAt: clock(),
     });
-    await drawPins(db, [familyId]);
-    return findBook(db, id);
+    const added = await findBook(db, id);
+    await drawPins(db, [familyId], [added]);
+    return added;
   });
 }
 
@@ -64,8 +65,9 @@ export const editBook = (outer, id, edits) =>
       ? (ctx.catalogue.recall(edits.isbn)?.coverUrl ?? null)
       : book.coverUrl;
     await updateBook(ctx.db, id, { ...edits, coverUrl });
-    await drawPins(ctx.db, [ctx.familyId]);
-    return findBook(ctx.db, id);
+    const edited = await findBook(ctx.db, id);
+    await drawPins(ctx.db, [ctx.familyId], [book, edited]);
+    return edited;
   });
 
 export const removeBook = (outer, id) =>
@@ -74,5 +76,5 @@ export const removeBook = (outer, id) =>
     if (book.held) throw new Refusal('bookHeldNotDeleted');
     await cancelDraftsOf(ctx, id);
     await deleteBook(ctx.db, id);
-    await drawPins(ctx.db, [ctx.familyId]);
+    await drawPins(ctx.db, [ctx.familyId], [book]);
   });

@@ -121,3 +121,14 @@ test('the demo has neighbours and barcodes, and leaves real data alone', async (
   assert.equal((await (await fetch(`${demo.url}/demo`)).text()).match(/<svg/g).length, 21);
   assert.deepEqual(fs.readdirSync(env.DATA_DIR), []);
 });
+
+test('the demo serves plain HTTP to other machines only with --lan', async (t) => {
+  const headers = { 'x-forwarded-proto': 'http' };
+  for (const [args, status] of [
+    [['demo'], 403],
+    [['demo', '--lan'], 200],
+  ]) {
+    const demo = await serverFor(t, args, {});
+    assert.equal((await demo.call('GET', '/health', { headers })).status, status);
+  }
+});

@@ -2,6 +2,7 @@ import assert from 'node:assert/strict';
 import { randomUUID } from 'node:crypto';
 import { test } from 'node:test';
 import { LIMITS } from '../../rules/limits.js';
+import { createWriteQueue } from '../http/writeQueue.js';
 import { insertBook } from '../models/books.js';
 import { joinFamily, MATILDA, neighboursFor, refused, succeeded } from './support/families.js';
 import { firstFrameOf, openSocket } from './support/socket.js';
@@ -14,6 +15,21 @@ test('2,000 signed-in calls at once from one address are all answered', async (t
   const reads = ['/map', '/loans', '/family', '/settings'];
   await times(2000, (n) => (n % 25 ? borrower.get(reads[n % reads.length]) : lender.shelve()));
   assert.equal((await borrower.get('/map')).pins[0].count, 80);
+});
+
+test('one family’s writes wait their turn up to a limit, and hold up no other family', async () => {
+  const inTurn = createWriteQueue();
+  let release;
+  const held = new Promise((resolve) => (release = resolve));
+  const burst = Array.from({ length: LIMITS.waitingWritesPerFamily + 100 }, () =>
+    inTurn('busy', () => held).catch(({ code }) => code),
+  );
+  assert.equal(await inTurn('quiet', () => 'done'), 'done');
+  assert.equal(await burst.at(-1), 'tooManyRequests');
+
+  release('done');
+  const done = (await Promise.all(burst)).filter((outcome) => outcome === 'done');
+  assert.ok(done.length >= LIMITS.waitingWritesPerFamily);
 });
 
 test('a shelf takes books up to its limit, and neighbours see them all', async (t) => {

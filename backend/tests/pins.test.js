@@ -75,6 +75,7 @@ test('a pin follows every change to its family’s name, home and books', async 
     () => lender.call('PATCH', `/books/${book.id}`, { status: 'hidden' }),
     () => lender.call('PATCH', `/books/${book.id}`, { status: 'available' }),
     () => lender.call('PATCH', `/books/${loan.bookId}`, { series: null }),
+    () => lender.call('PATCH', `/books/${loan.bookId}`, { series: 'More Dahl' }),
     () => lender.call('DELETE', `/books/${book.id}`),
   ];
   for (const change of changes) {
