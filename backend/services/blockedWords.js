@@ -20,6 +20,10 @@ const RUDE_END = /^(?:.?(?:s|ed|ers?|ing|y|ies)|o|head|hole|face|bag|sucker)?s?$
 const RUDE_ANYWHERE =
   /fuck|cunt|\bnigg(?:er|a)|\bporno|blowjob|masturbat|ejaculat|faggot|\bretard(?:s|ed)?\b/;
 
+// The matcher reads digits as letters, which would make words of 455 and 717.
+const isNumber = (text, { startIndex, endIndex }) =>
+  /^\d+s?$/.test(text.slice(startIndex, endIndex + 1));
+
 function isWholeWord(text, { startIndex, endIndex }) {
   const [start] = text.slice(0, startIndex).match(/\p{L}*$/u);
   const [end] = text.slice(endIndex + 1).match(/^\p{L}*/u);
@@ -31,6 +35,6 @@ export function hasBlockedWord(folded) {
   const text = folded.replace(INNOCENT, ' ');
   return (
     RUDE_ANYWHERE.test(text) ||
-    matcher.getAllMatches(text).some((match) => isWholeWord(text, match))
+    matcher.getAllMatches(text).some((match) => isWholeWord(text, match) && !isNumber(text, match))
   );
 }

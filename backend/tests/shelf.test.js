@@ -85,10 +85,14 @@ test('rude words and contact details are caught, and innocent titles and names p
       '20,000 Leagues Under the Sea',
       '1 2 3 4 5 6 7 Ducks',
       'Mr.Men',
+      'The 717 Club',
+      '1,455 Facts',
+      'Boeing 717s',
     ],
     blockedWords: [
       'Shit',
       'sh1tty',
+      'a55',
       'Bullshit',
       'F\u200Buck',
       'ＦＵＣＫ',
@@ -108,6 +112,7 @@ test('rude words and contact details are caught, and innocent titles and names p
   for (const [verdict, titles] of Object.entries(expected)) {
     for (const title of titles) assert.equal(verdictOn(title), verdict, title);
   }
+  for (let n = 0; n < 10_000; n += 1) assert.equal(verdictOn(`Book ${n}`), 'fine', `Book ${n}`);
   assert.equal(verdictOn('Call 8675309', { title: 'call 8675309' }), 'fine');
 });
 
