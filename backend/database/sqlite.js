@@ -4,11 +4,13 @@ import Sqlite from 'better-sqlite3';
 import { CompiledQuery, SqliteDialect, SqliteDriver } from 'kysely';
 import { LRUCache } from 'lru-cache';
 
-// The cache is 48 MB, which holds much of a city's map indexes.
 const PRAGMAS = [
+  // A map that is not cached then takes a third as many disk reads. It only affects a new file.
+  'page_size = 16384',
   'journal_mode = WAL',
   'synchronous = FULL',
   'secure_delete = ON',
+  // 48 MB holds much of a city's map indexes.
   'cache_size = -48000',
 ];
 
